@@ -1,0 +1,39 @@
+import { index, int, mysqlEnum, mysqlTable, primaryKey } from "drizzle-orm/mysql-core";
+import { idColumn, instantColumn } from "../columns.ts";
+import { cities, shows } from "./catalog.ts";
+import { ownerColumn } from "./profiles.ts";
+
+export const voteLevels = ["want", "with_ticket", "attended"] as const;
+export type VoteLevel = (typeof voteLevels)[number];
+
+export const votes = mysqlTable(
+  "votes",
+  {
+    userId: ownerColumn(),
+    showId: idColumn()
+      .notNull()
+      .references(() => shows.id),
+    cityId: idColumn()
+      .notNull()
+      .references(() => cities.id),
+    level: mysqlEnum(voteLevels).notNull(),
+    updatedAt: instantColumn().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.showId] }),
+    index("votes_show_city").on(table.showId, table.cityId, table.updatedAt),
+  ],
+);
+
+/** Running sums of `votes`. A total is the sum of its shards, so buyers do not queue on one row. */
+export const voteTotals = mysqlTable(
+  "vote_totals",
+  {
+    showId: idColumn().notNull(),
+    cityId: idColumn().notNull(),
+    shard: int().notNull(),
+    score: int().notNull(),
+    wantCount: int().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.showId, table.cityId, table.shard] })],
+);
