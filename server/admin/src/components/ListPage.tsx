@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from "react";
+import { List, type ListProps, useListContext } from "react-admin";
+import { ErrorState } from "./ErrorState.tsx";
+import { Page } from "./Page.tsx";
+
+type Props = Omit<ListProps, "title" | "actions"> & {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+};
+
+function ListError(): ReactElement {
+  const { error, refetch } = useListContext();
+  return <ErrorState error={error} onRetry={refetch} />;
+}
+
+/** A react-admin List under a page header. Its `filters` must be `alwaysOn`. */
+export function ListPage({ title, subtitle, actions, ...listProps }: Props): ReactElement {
+  return (
+    <Page title={title} subtitle={subtitle} actions={actions}>
+      <List title={false} actions={false} perPage={25} error={<ListError />} {...listProps} />
+    </Page>
+  );
+}

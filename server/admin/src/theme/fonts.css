@@ -1,0 +1,2 @@
+@import "@fontsource-variable/onest";
+@import "@fontsource-variable/lora";
