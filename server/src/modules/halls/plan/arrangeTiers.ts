@@ -11,7 +11,12 @@ export const PLACEMENTS = ["left", "center", "right"] as const;
 export type Placement = (typeof PLACEMENTS)[number];
 
 /** The seats of one section, in the section's own coordinates. */
-export type PlacedSection = { placement: Placement; seats: PlannedSeat[] };
+export type PlacedSection = {
+  placement: Placement;
+  seats: PlannedSeat[];
+  /** Distance from the front of the tier. */
+  offsetY?: number;
+};
 
 /** Sections at the same distance from the stage. Those on one side are ordered from the centre. */
 export type Tier = PlacedSection[];
@@ -44,8 +49,9 @@ function arrangeTier(tier: Tier, top: number): PlannedSeat[] {
     const isLeft = section.placement === "left";
     const offsetX = edges[section.placement] - (isLeft ? maxX : minX);
     edges[section.placement] += (isLeft ? -1 : 1) * (maxX - minX + SECTION_GAP_X);
+    const offsetY = top + (section.offsetY ?? 0) - minY;
     // Integer offsets keep rounding from changing the distances within a section.
-    return translatePoints(section.seats, { x: Math.round(offsetX), y: top - minY });
+    return translatePoints(section.seats, { x: Math.round(offsetX), y: offsetY });
   });
 }
 

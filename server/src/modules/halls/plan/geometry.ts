@@ -10,6 +10,8 @@ export const SECTION_GAP_X = 120;
 /** Leaves room for the label above a section. */
 export const SECTION_GAP_Y = 90;
 
+export const MAX_COORDINATE = 1_000_000;
+
 export type Point = { x: number; y: number };
 export type Bounds = { minX: number; maxX: number; minY: number; maxY: number };
 

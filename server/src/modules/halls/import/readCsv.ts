@@ -1,0 +1,31 @@
+import Papa from "papaparse";
+import { ImportError } from "./importIssue.ts";
+import { appendRecord, type TableRecord } from "./table.ts";
+
+const DELIMITER_SAMPLE_LENGTH = 16 * 1024;
+
+export function readCsv(text: string): TableRecord[] {
+  if (text.includes("\0")) throw new ImportError([{ code: "unreadable_file" }]);
+  const normalizedText = text.replace(/\r\n?/g, "\n");
+  const records: TableRecord[] = [];
+  let line = 0;
+  Papa.parse<string[]>(normalizedText, {
+    delimiter: detectDelimiter(normalizedText),
+    newline: "\n",
+    step: ({ data, errors }) => {
+      line += 1;
+      if (errors.some((error) => error.code === "MissingQuotes")) {
+        throw new ImportError([{ code: "unreadable_file", line }]);
+      }
+      appendRecord(records, line, data);
+    },
+  });
+  return records;
+}
+
+/** Papa Parse guesses from the first lines it is given, which must not be titles or notes. */
+function detectDelimiter(text: string): string {
+  const lines = text.slice(0, DELIMITER_SAMPLE_LENGTH).split("\n");
+  const sample = lines.filter((line) => /[,;\t|]\s*"?\d/.test(line)).join("\n");
+  return Papa.parse(sample, { preview: 1, skipEmptyLines: true }).meta.delimiter;
+}
