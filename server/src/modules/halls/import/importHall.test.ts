@@ -1,6 +1,7 @@
 import iconv from "iconv-lite";
 import { describe, expect, it } from "vitest";
-import { importHall, MAX_FILE_BYTES } from "./importHall.ts";
+import { MAX_FILE_BYTES } from "../plan/plannedSeat.ts";
+import { importHall } from "./importHall.ts";
 
 function importLines(lines, options = {}) {
   return importHall(Buffer.from(lines.join("\n")), options);

@@ -1,4 +1,4 @@
-import type { PlannedSeat } from "../plan/plannedSeat.ts";
+import { MAX_FILE_BYTES, type PlannedSeat } from "../plan/plannedSeat.ts";
 import { decodeText, detectEncoding, type Encoding } from "./decodeText.ts";
 import {
   countFields,
@@ -16,7 +16,6 @@ import { readXlsx } from "./readXlsx.ts";
 import type { TableRecord } from "./table.ts";
 import { validateSeats } from "./validateSeats.ts";
 
-export const MAX_FILE_BYTES = 5 * 1024 * 1024;
 const MAX_REPORTED_ISSUE_COUNT = 50;
 const SAMPLE_VALUE_COUNT = 3;
 const MAX_SAMPLE_LENGTH = 80;

@@ -1,6 +1,8 @@
 export const MAX_SEAT_COUNT = 10_000;
+export const MAX_FILE_BYTES = 5 * 1024 * 1024;
 /** Maximum length of a section name, row name, seat label or zone name. */
 export const MAX_NAME_LENGTH = 64;
+export const MAX_ROW_SEAT_COUNT = 200;
 export const MAX_SEAT_NUMBER = 999_999;
 
 /** A seat of a plan that is not stored yet, and therefore has no id. */
