@@ -2,7 +2,7 @@ import { Alert, Button, Stack, TextField, Typography } from "@mui/material";
 import { useMutation } from "@tanstack/react-query";
 import { type FormEvent, type ReactElement, useState } from "react";
 import { useLogin, useTranslate } from "react-admin";
-import { requestStaffCode } from "../api/generated/sdk.gen.ts";
+import { requestStaffSignInCode } from "../api/generated/sdk.gen.ts";
 
 const CODE_LENGTH = 6;
 
@@ -13,7 +13,9 @@ export function SignInCodeForm({ email, onChangeEmail }: Props): ReactElement {
   const login = useLogin();
   const [code, setCode] = useState("");
   const verification = useMutation({ mutationFn: () => login({ email, code }) });
-  const codeRequest = useMutation({ mutationFn: () => requestStaffCode({ body: { email } }) });
+  const codeRequest = useMutation({
+    mutationFn: () => requestStaffSignInCode({ body: { email } }),
+  });
 
   function submitCode(event: FormEvent): void {
     event.preventDefault();

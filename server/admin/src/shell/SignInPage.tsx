@@ -2,7 +2,7 @@ import { Box, Button, Card, CssBaseline, Stack, TextField, Typography } from "@m
 import { useMutation } from "@tanstack/react-query";
 import { type FormEvent, type ReactElement, useState } from "react";
 import { useTranslate } from "react-admin";
-import { requestStaffCode } from "../api/generated/sdk.gen.ts";
+import { requestStaffSignInCode } from "../api/generated/sdk.gen.ts";
 import { useColors } from "../theme/useColors.ts";
 import { Brand } from "./Brand.tsx";
 import { LocaleSwitcher } from "./LocaleSwitcher.tsx";
@@ -12,7 +12,9 @@ export function SignInPage(): ReactElement {
   const translate = useTranslate();
   const colors = useColors();
   const [email, setEmail] = useState("");
-  const codeRequest = useMutation({ mutationFn: () => requestStaffCode({ body: { email } }) });
+  const codeRequest = useMutation({
+    mutationFn: () => requestStaffSignInCode({ body: { email } }),
+  });
 
   function submitEmail(event: FormEvent): void {
     event.preventDefault();

@@ -1,6 +1,6 @@
 import type { AuthProvider } from "react-admin";
 import { ApiError } from "../api/ApiError.ts";
-import { getCurrentStaffMember, signOutStaff, verifyStaffCode } from "../api/generated/sdk.gen.ts";
+import { getStaffIdentity, signOutStaff, verifyStaffSignInCode } from "../api/generated/sdk.gen.ts";
 import { clearSession, getSession, saveSession, type StaffRole } from "../api/session.ts";
 
 /** Reads the role from the server, since an admin may have changed it after sign-in. */
@@ -8,7 +8,7 @@ async function getCurrentRole(): Promise<StaffRole | null> {
   const session = getSession();
   if (!session) return null;
   try {
-    const { data: staffMember } = await getCurrentStaffMember();
+    const { data: staffMember } = await getStaffIdentity();
     saveSession({ ...session, staffMember });
     return staffMember.role;
   } catch {
@@ -19,7 +19,7 @@ async function getCurrentRole(): Promise<StaffRole | null> {
 
 export const authProvider: AuthProvider = {
   async login(credentials: { email: string; code: string }) {
-    const { data: session } = await verifyStaffCode({ body: credentials });
+    const { data: session } = await verifyStaffSignInCode({ body: credentials });
     saveSession(session);
   },
   async logout() {
