@@ -1,0 +1,80 @@
+import type { ExpoConfig } from "expo/config";
+
+const APPLICATION_ID = "kz.sahna.app";
+const IMAGE_DIRECTORY = "./src/assets/images";
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const linkHost = apiUrl ? new URL(apiUrl).hostname : undefined;
+
+const googleServicesJson = process.env.GOOGLE_SERVICES_JSON;
+const googleServicesPlist = process.env.GOOGLE_SERVICES_PLIST;
+const hasFirebaseConfig = Boolean(googleServicesJson && googleServicesPlist);
+
+const firebasePlugins: ExpoConfig["plugins"] = [
+  ["@react-native-firebase/app", { ios: { disableSPM: true } }],
+  "@react-native-firebase/crashlytics",
+  [
+    "expo-build-properties",
+    { ios: { useFrameworks: "static", forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"] } },
+  ],
+];
+
+const config: ExpoConfig = {
+  name: "Sahna",
+  slug: "sahna",
+  scheme: "sahna",
+  version: "1.0.0",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: `${IMAGE_DIRECTORY}/icon.png`,
+  extra: { hasFirebaseConfig },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    googleServicesFile: googleServicesPlist,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    googleServicesFile: googleServicesJson,
+    // Stored tickets are private data and must not reach a cloud backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: `${IMAGE_DIRECTORY}/adaptive-icon.png`,
+      backgroundColor: "#2A0B30",
+    },
+    intentFilters: linkHost
+      ? [
+          {
+            action: "VIEW",
+            autoVerify: true,
+            category: ["BROWSABLE", "DEFAULT"],
+            data: [{ scheme: "https", host: linkHost, pathPrefix: "/playbill/" }],
+          },
+        ]
+      : [],
+    blockedPermissions: [
+      "android.permission.READ_CALENDAR",
+      "android.permission.WRITE_CALENDAR",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_SETTINGS",
+    ],
+  },
+  plugins: [
+    [
+      "expo-splash-screen",
+      { image: `${IMAGE_DIRECTORY}/splash-icon.png`, imageWidth: 160, backgroundColor: "#2A0B30" },
+    ],
+    ["expo-localization", { supportedLocales: ["kk", "ru", "en"] }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-notifications", { icon: `${IMAGE_DIRECTORY}/notification-icon.png`, color: "#F59E0B" }],
+    ["expo-calendar", { calendarPermission: false, remindersPermission: false }],
+    "expo-background-task",
+    ...(hasFirebaseConfig ? firebasePlugins : []),
+  ],
+};
+
+export default config;

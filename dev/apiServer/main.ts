@@ -1,0 +1,9 @@
+import { SIGN_IN_CODE } from "./fixtures/auth";
+import { startApiServer } from "./startApiServer";
+
+// Listens on every interface so that a phone on the same network can connect.
+void startApiServer({ port: 4000, host: "0.0.0.0" }).then(({ url }) => {
+  console.log(
+    `In-memory API: ${url}. Sign in with any e-mail address and the code ${SIGN_IN_CODE}.`,
+  );
+});

@@ -1,0 +1,43 @@
+/* global jest, afterEach */
+import "react-native-gesture-handler/jestSetup";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { notifyManager, timeoutManager } from "@tanstack/react-query";
+import { act, configure } from "@testing-library/react-native";
+import { setUpTests as setUpReanimated } from "react-native-reanimated";
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("expo-localization", () => ({ useLocales: jest.fn(() => [{ languageCode: "en" }]) }));
+jest.mock("expo-font", () => ({
+  ...jest.requireActual("expo-font"),
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+}));
+
+setUpReanimated();
+configure({ asyncUtilTimeout: 10_000 });
+
+// Responses arrive from a real HTTP server, outside any act() of the test.
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+// Otherwise react-query's five-minute cache timers keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+afterEach(() => AsyncStorage.clear());

@@ -1,0 +1,8 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import TabScreen from "@/components/TabScreen";
+
+export default function AwardPage(): ReactElement {
+  const { t } = useTranslation();
+  return <TabScreen title={t("screens.Award")}>{null}</TabScreen>;
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Icon, { type IconName } from "@/components/Icon";
+import Text from "@/components/Text";
+import Touchable from "@/components/Touchable";
+import { MIN_TOUCH_SIZE, radii } from "@/constants/layout";
+import { fonts } from "@/constants/typography";
+import { useTheme } from "@/hooks/useTheme";
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  isSelected?: boolean;
+  /** A legend dot before the label. */
+  dotColor?: string;
+  trailingIcon?: IconName;
+  accessibilityLabel?: string;
+};
+
+export default function Chip({
+  label,
+  onPress,
+  isSelected = false,
+  dotColor,
+  trailingIcon,
+  accessibilityLabel = label,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const selectionStyle = isSelected
+    ? { backgroundColor: colors.brandTint, borderColor: colors.brand }
+    : { backgroundColor: colors.surface, borderColor: colors.border };
+
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={[styles.chip, selectionStyle]}>
+        {dotColor !== undefined && <View style={[styles.dot, { backgroundColor: dotColor }]} />}
+        <Text
+          color={isSelected ? "text" : "textSecondary"}
+          style={{ fontFamily: isSelected ? fonts.bold : fonts.medium }}
+        >
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={16} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+  chip: {
+    minHeight: 38,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderRadius: radii.pill,
+  },
+  dot: { width: 10, height: 10, borderRadius: radii.pill },
+});

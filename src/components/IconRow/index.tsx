@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Icon, { type IconName } from "@/components/Icon";
+import Text from "@/components/Text";
+import type { ColorName } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+
+type Props = {
+  icon: IconName;
+  text: string;
+  /** A second line; `text` then becomes its bold title. */
+  description?: string;
+  iconColor?: ColorName;
+};
+
+export default function IconRow({
+  icon,
+  text,
+  description,
+  iconColor = "textSecondary",
+}: Props): ReactElement {
+  return (
+    <View style={[styles.row, { gap: description ? spacing.md : spacing.sm }]}>
+      <Icon name={icon} size={description ? 20 : 16} color={iconColor} />
+      <View style={styles.content}>
+        <Text
+          variant={description ? "bodyStrong" : "body"}
+          color={description ? "text" : "textSecondary"}
+        >
+          {text}
+        </Text>
+        {description ? (
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  content: { flexShrink: 1 },
+});

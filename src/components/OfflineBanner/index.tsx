@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import Banner from "@/components/Banner";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { useLanguage } from "@/hooks/useLanguage";
+import { formatRecentTime } from "@/lib/formatDate";
+
+type Props = {
+  /** The query whose cached data is on screen. Without it the banner only reports being offline. */
+  query?: { dataUpdatedAt: number; isError: boolean; refetch: () => unknown };
+};
+
+/** Renders nothing while the device is online and the data is current. */
+export default function OfflineBanner({ query }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const isOnline = useIsOnline();
+
+  const lastUpdated = query?.dataUpdatedAt
+    ? t("lastUpdated", { time: formatRecentTime(query.dataUpdatedAt, language) })
+    : null;
+
+  if (!isOnline) {
+    return (
+      <Banner
+        tone="warning"
+        icon="wifi-off"
+        message={lastUpdated ? `${t("offline")} · ${lastUpdated}` : t("offline")}
+      />
+    );
+  }
+  if (query?.isError && lastUpdated) {
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-off"
+        message={`${t("refreshFailed")} · ${lastUpdated}`}
+        action={{ label: t("retry"), onPress: () => query.refetch() }}
+      />
+    );
+  }
+  return null;
+}

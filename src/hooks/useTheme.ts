@@ -1,0 +1,11 @@
+import { useColorScheme } from "react-native";
+import { darkColors, lightColors, type Colors } from "@/constants/colors";
+
+export type Theme = { colors: Colors; isDark: boolean };
+
+const lightTheme: Theme = { colors: lightColors, isDark: false };
+const darkTheme: Theme = { colors: darkColors, isDark: true };
+
+export function useTheme(): Theme {
+  return useColorScheme() === "dark" ? darkTheme : lightTheme;
+}

@@ -1,0 +1,29 @@
+import {
+  useQuery,
+  useMutation,
+  useQueryClient,
+  type UseQueryResult,
+  type UseMutationResult,
+} from "@tanstack/react-query";
+import { useSession } from "@/hooks/useSession";
+import { getProfileOptions } from "./generated/@tanstack/react-query.gen";
+import { updateProfile } from "./generated/sdk.gen";
+import type { Profile, ProfileChanges } from "./generated/types.gen";
+import { PERSIST_PRIVATE } from "./queryClient";
+
+export function useProfile(): UseQueryResult<Profile> {
+  const { isSignedIn } = useSession();
+  return useQuery({ ...getProfileOptions(), ...PERSIST_PRIVATE, enabled: isSignedIn });
+}
+
+export function useUpdateProfile(): UseMutationResult<Profile, Error, ProfileChanges> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (changes) => (await updateProfile({ body: changes })).data,
+    // The cached profile is gone or another viewer's if the session ended during the request.
+    onSuccess: (profile) =>
+      queryClient.setQueryData(getProfileOptions().queryKey, (cached) =>
+        cached && cached.userId === profile.userId ? profile : cached,
+      ),
+  });
+}

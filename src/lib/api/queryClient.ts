@@ -1,0 +1,34 @@
+import { QueryClient } from "@tanstack/react-query";
+import { getErrorKind } from "./errors";
+
+declare module "@tanstack/react-query" {
+  interface Register {
+    queryMeta: { persistence?: "public" | "private" };
+  }
+}
+
+/** Spread into a query to keep it on disk, across sign-outs. Only for data that every viewer may see. */
+export const PERSIST_PUBLIC = { meta: { persistence: "public" }, gcTime: Infinity } as const;
+
+/** Spread into a query to keep it on disk until sign-out. */
+export const PERSIST_PRIVATE = { meta: { persistence: "private" }, gcTime: Infinity } as const;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: 30_000,
+        // Only a dropped connection is retried unasked: a timeout has already taken 15 s.
+        retry: (failureCount, error) => failureCount === 0 && getErrorKind(error) === "unreachable",
+      },
+      // The default would queue an offline write and send it later, without the viewer's knowledge.
+      mutations: { networkMode: "always" },
+    },
+  });
+}
+
+/** Drops the data of every query that is not marked public, and refetches those on screen. */
+export function resetPrivateQueries(queryClient: QueryClient): void {
+  queryClient.getMutationCache().clear();
+  void queryClient.resetQueries({ predicate: (query) => query.meta?.persistence !== "public" });
+}

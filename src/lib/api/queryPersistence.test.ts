@@ -1,0 +1,65 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { renderApp } from "@dev/testing/renderApp";
+import { waitForQueryPersistence } from "@dev/testing/waitForQueryPersistence";
+import { readJson, storageKeys, writeJson } from "@/lib/storage/storage";
+import { setLanguage } from "@/store/settingsSlice";
+
+const SIX_WEEKS_MS = 42 * 24 * 60 * 60 * 1000;
+const cityPicker = { route: "CityPicker", params: { purpose: "playbill" } };
+
+async function renderCachedCities() {
+  const app = await renderApp(cityPicker);
+  await screen.findByText("Astana");
+  await waitForQueryPersistence(app.queryClient);
+  return app;
+}
+
+it("shows six-week-old data on an offline cold start", async () => {
+  const app = await renderCachedCities();
+  const storedClient = await readJson(storageKeys.queryCache);
+  await writeJson(storageKeys.queryCache, {
+    ...storedClient,
+    timestamp: Date.now() - SIX_WEEKS_MS,
+  });
+
+  await app.restart({ ...cityPicker, offline: true });
+
+  expect(screen.getByText("Astana")).toBeOnTheScreen();
+  expect(screen.getByText(/^You're offline · Last updated .*\d\d:\d\d$/)).toBeOnTheScreen();
+});
+
+it("keeps the data and says so when a refetch fails", async () => {
+  const app = await renderCachedCities();
+  app.server.override("GET /cities", { status: 500 });
+
+  await app.restart(cityPicker);
+
+  expect(await screen.findByText(/^Couldn't refresh · Last updated/)).toBeOnTheScreen();
+  expect(screen.getByText("Astana")).toBeOnTheScreen();
+});
+
+it("refetches in the new language after a language change", async () => {
+  const { store, server } = await renderCachedCities();
+
+  act(() => void store.dispatch(setLanguage("kk")));
+
+  await waitFor(() =>
+    expect(server.getRequests("GET /cities").at(-1).headers["accept-language"]).toBe("kk"),
+  );
+});
+
+it("keeps the cached data after an offline language change", async () => {
+  const app = await renderCachedCities();
+  await app.setOnline(false);
+
+  await act(async () => app.store.dispatch(setLanguage("ru")));
+
+  expect(screen.getByText("Все города")).toBeOnTheScreen();
+  expect(screen.getByText("Astana")).toBeOnTheScreen();
+});
+
+it("starts when the stored cache is corrupt", async () => {
+  await renderApp({ ...cityPicker, prepare: () => writeJson(storageKeys.queryCache, "corrupt") });
+
+  expect(await screen.findByText("Astana")).toBeOnTheScreen();
+});

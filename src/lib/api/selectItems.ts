@@ -1,0 +1,4 @@
+/** The `select` option of a query whose response is `{ items }`. */
+export function selectItems<Item>(response: { items: Item[] }): Item[] {
+  return response.items;
+}

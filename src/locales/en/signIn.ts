@@ -1,0 +1,21 @@
+export default {
+  emailTitle: "Sign in with e-mail",
+  emailHint:
+    "We'll send you a 6-digit code. No password needed, and your tickets arrive at this address too.",
+  emailLabel: "E-mail",
+  emailRequired: "Enter your e-mail.",
+  emailInvalid: "Check the address: it should look like name@example.kz.",
+  haveCode: "I already have a code",
+  sendCode: "Send code",
+  consent: "By continuing, you accept the terms of use and the privacy policy.",
+  codeTitle: "Enter the code",
+  codeHint: "We sent 6 digits to <strong>{{email}}</strong>",
+  codeLabel: "6-digit code",
+  codeIncomplete: "Enter all 6 digits.",
+  verify: "Verify",
+  resendCountdown: "Send a new code in {{time}}",
+  resend: "Send a new code",
+  codeResent: "We sent a new code",
+  changeEmail: "Use another e-mail",
+  rateLimited: "Too many attempts. Try again in {{time}}.",
+};

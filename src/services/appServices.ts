@@ -1,0 +1,12 @@
+import type { CrashReporter } from "./crashReporter";
+import type { RestartApp } from "./restartApp";
+import type { TokenStorage } from "./tokenStorage";
+
+/** Everything that an entry point hands to the app. Screens read it with `useServices`. */
+export type AppServices = {
+  /** The server's address, without a trailing slash. */
+  apiUrl: string;
+  crashReporter: CrashReporter;
+  restartApp: RestartApp;
+  tokenStorage: TokenStorage;
+};

@@ -1,0 +1,45 @@
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from "@reduxjs/toolkit";
+import type { QueryClient } from "@tanstack/react-query";
+import { storageKeys, writeJson } from "@/lib/storage/storage";
+import type { AppServices } from "@/services/appServices";
+import { sessionSlice } from "./sessionSlice";
+import { settingsSlice } from "./settingsSlice";
+import { toastSlice } from "./toastSlice";
+
+const rootReducer = combineSlices(sessionSlice, settingsSlice, toastSlice);
+
+type ThunkDependencies = { services: AppServices; queryClient: QueryClient };
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  ThunkDependencies,
+  UnknownAction
+>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export function createStore(dependencies: ThunkDependencies): AppStore {
+  const persistence = createListenerMiddleware<RootState>();
+  persistence.startListening({
+    predicate: (_action, state, previousState) => state.settings !== previousState.settings,
+    effect: (_action, { getState }) => writeJson(storageKeys.settings, getState().settings),
+  });
+
+  return configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ thunk: { extraArgument: dependencies } }).prepend(
+        persistence.middleware,
+      ),
+  });
+}
