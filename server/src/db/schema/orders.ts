@@ -12,6 +12,8 @@ export const orderStatuses = [
   "refund_requested",
   "refunded",
 ] as const;
+/** An order counts as paid until its refund completes. */
+export const paidOrderStatuses = ["paid", "refund_requested"] as const;
 export const orderKinds = ["purchase", "invitation"] as const;
 /** Every reason but `declined` means that a captured payment is being returned. */
 export const failureReasons = [

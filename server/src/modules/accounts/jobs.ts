@@ -1,0 +1,3 @@
+import type { Job } from "../../jobs/defineJob.ts";
+
+export const accountJobs: Job<unknown>[] = [];

@@ -1,0 +1,3 @@
+import type { PeriodicTask } from "../../jobs/defineJob.ts";
+
+export const seatAlertTasks: PeriodicTask[] = [];
