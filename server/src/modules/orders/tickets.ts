@@ -1,0 +1,108 @@
+import { and, eq, sql } from "drizzle-orm";
+import type { AppContext } from "../../context.ts";
+import type { Queryable } from "../../db/client.ts";
+import {
+  type OrderRow,
+  orders,
+  replacedTicketCodes,
+  type TicketRow,
+  tickets,
+} from "../../db/schema/orders.ts";
+import { defineStatement } from "../../db/statement.ts";
+import { runTransaction, type Transaction } from "../../db/transaction.ts";
+import { ApiError, requireFound } from "../../http/errors.ts";
+import { formatVenueIso } from "../../lib/format.ts";
+import { createId } from "../../lib/ids.ts";
+import type { Locale } from "../../lib/locale.ts";
+import { translateSection } from "../catalog/halls.ts";
+import { lockOwnProfile } from "../profiles/profiles.ts";
+import { createTicketCodes } from "./codes.ts";
+import { orderErrors } from "./errors.ts";
+import { listOrderDetails, serializeOrderPerformance } from "./readOrders.ts";
+import type { Ticket } from "./schemas.ts";
+
+const selectTicketsOfViewer = defineStatement((db) =>
+  db
+    .select({ ticket: tickets })
+    .from(orders)
+    .innerJoin(tickets, eq(tickets.orderId, orders.id))
+    .where(eq(orders.userId, sql.placeholder("userId")))
+    .orderBy(tickets.id)
+    .prepare(),
+);
+
+export async function issueTickets(
+  tx: Transaction,
+  order: Pick<OrderRow, "id" | "performanceId" | "seats">,
+): Promise<void> {
+  await tx
+    .insert(tickets)
+    .values(
+      order.seats.map((seat) => ({
+        ...seat,
+        ...createTicketCodes(),
+        id: createId(),
+        orderId: order.id,
+        performanceId: order.performanceId,
+      })),
+    );
+}
+
+export function listTicketsOfOrder(db: Queryable, orderId: string): Promise<TicketRow[]> {
+  return db.select().from(tickets).where(eq(tickets.orderId, orderId)).orderBy(tickets.id);
+}
+
+export function isTicketAdmissible(ticket: TicketRow): boolean {
+  return ticket.status === "valid" && ticket.refundRequestedAt === null;
+}
+
+/** Every ticket of the viewer, in the order of issue. */
+export async function listTickets(
+  { db, config }: AppContext,
+  userId: string,
+  locale: Locale,
+): Promise<Ticket[]> {
+  const rows = await selectTicketsOfViewer(db).execute({ userId });
+  const detailsByOrderId = new Map(
+    (await listOrderDetails(db, userId)).map((details) => [details.order.id, details]),
+  );
+  return rows.map(({ ticket }) => {
+    const details = requireFound(detailsByOrderId.get(ticket.orderId));
+    return {
+      ...ticket,
+      section: translateSection(details.hall.sectionNames, ticket.section, locale),
+      scannedAt: ticket.scannedAt && formatVenueIso(ticket.scannedAt, details.city.timeZone),
+      order: details.order,
+      performance: serializeOrderPerformance(details, locale, config.PUBLIC_URL),
+    };
+  });
+}
+
+/** Gives a ticket a new QR payload and short code. The old ones no longer admit anyone. */
+export async function replaceTicketCodes(
+  { db, clock }: AppContext,
+  userId: string,
+  ticketId: string,
+): Promise<void> {
+  await runTransaction(db, async (tx) => {
+    await lockOwnProfile(tx, userId);
+    const [row] = await tx
+      .select({ ticket: tickets })
+      .from(tickets)
+      .innerJoin(orders, eq(orders.id, tickets.orderId))
+      .where(and(eq(tickets.id, ticketId), eq(orders.userId, userId)))
+      .for("update");
+    const { ticket } = requireFound(row);
+    if (!isTicketAdmissible(ticket)) throw new ApiError(orderErrors.ticketNotValid);
+
+    await tx
+      .insert(replacedTicketCodes)
+      .values({
+        qrPayload: ticket.qrPayload,
+        code: ticket.code,
+        ticketId,
+        replacedAt: clock.now(),
+      });
+    await tx.update(tickets).set(createTicketCodes()).where(eq(tickets.id, ticketId));
+  });
+}
