@@ -6,6 +6,8 @@ import {
   localizedTextSchema,
 } from "../../http/schemas.ts";
 import { withMessages } from "../../http/validation.ts";
+import { locales, type LocalizedText } from "../../lib/locale.ts";
+import { translateSection } from "../catalog/halls.ts";
 import { ENCODINGS } from "./import/decodeText.ts";
 import { COLUMN_FIELDS } from "./import/detectColumns.ts";
 import { IMPORT_ISSUE_CODES } from "./import/importIssue.ts";
@@ -30,6 +32,25 @@ const coordinateSchema = z.int().min(-MAX_COORDINATE).max(MAX_COORDINATE);
 function hasUniqueNames(items: { name: string }[]): boolean {
   return new Set(items.map((item) => item.name.toLowerCase())).size === items.length;
 }
+
+/** Viewers' seat maps group seats by the translated name. */
+function hasDistinctSectionNames(hall: {
+  sectionNames: Record<string, LocalizedText>;
+  seats: { section: string }[];
+}): boolean {
+  const sections = [...new Set(hall.seats.map((seat) => seat.section))];
+  return locales.every((locale) =>
+    hasUniqueNames(
+      sections.map((section) => ({ name: translateSection(hall.sectionNames, section, locale) })),
+    ),
+  );
+}
+
+const duplicateSectionMessages = {
+  kk: "Бөлімдердің атаулары әртүрлі болуы керек.",
+  ru: "Названия секторов не должны повторяться.",
+  en: "Each section needs a different name.",
+};
 
 const plannedSeatSchema = z
   .object({
@@ -60,6 +81,10 @@ export const hallInputSchema = z
           en: "Two seats have the same section, row and number.",
         }),
       ),
+  })
+  .refine(hasDistinctSectionNames, {
+    path: ["sectionNames"],
+    ...withMessages(duplicateSectionMessages),
   })
   .meta({ id: "HallInput" });
 
@@ -123,14 +148,7 @@ export const hallLayoutSchema = z
       .array(sectionLayoutSchema)
       .min(1)
       .max(MAX_LAYOUT_SECTION_COUNT)
-      .refine(
-        hasUniqueNames,
-        withMessages({
-          kk: "Бөлімдердің атаулары әртүрлі болуы керек.",
-          ru: "Названия секторов не должны повторяться.",
-          en: "Each section needs a different name.",
-        }),
-      )
+      .refine(hasUniqueNames, withMessages(duplicateSectionMessages))
       .refine(
         (sections) =>
           sections.flatMap(({ rows }) => rows).reduce((sum, row) => sum + row.seatCount, 0) <=

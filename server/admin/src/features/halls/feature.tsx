@@ -1,5 +1,8 @@
 import EventSeatOutlined from "@mui/icons-material/EventSeatOutlined";
 import type { Feature } from "../feature.ts";
+import { HallEdit } from "./HallEdit.tsx";
+import { HallEditor } from "./HallEditor.tsx";
+import { HallList } from "./HallList.tsx";
 import { messages } from "./messages.ts";
 
 export const hallsFeature: Feature = {
@@ -11,6 +14,9 @@ export const hallsFeature: Feature = {
       path: "/halls",
       roles: ["admin"],
     },
+  ],
+  resources: [
+    { name: "halls", list: HallList, create: HallEditor, edit: HallEdit, roles: ["admin"] },
   ],
   messages,
 };
