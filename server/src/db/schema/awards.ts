@@ -24,3 +24,5 @@ export const awardSeasons = mysqlTable("award_seasons", {
   finalTotals: jsonColumn().$type<StoredVoteTotal[]>(),
   closedAt: instantColumn(),
 });
+
+export type SeasonRow = typeof awardSeasons.$inferSelect;
