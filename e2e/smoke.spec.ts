@@ -64,6 +64,6 @@ test.describe("admin", () => {
   test("opens for a signed-in staff member", async ({ page, openAdmin }) => {
     await openAdmin("admin");
 
-    await expect(page.getByRole("menuitem", { name: "Shows" })).toBeVisible();
+    await expect(page.getByRole("link", { name: "Shows", exact: true })).toBeVisible();
   });
 });

@@ -22,7 +22,7 @@ type PaymentFaults = Partial<
 
 type WorkerFixtures = {
   database: DatabaseContent;
-  /** Only tests with the same name share a server, and so its data and its clock. */
+  /** Setting a worker option gives a file its own worker, and so its own data and clock. */
   serverName: string;
   server: TestServer;
   inbox: Inbox;
