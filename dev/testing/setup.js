@@ -1,8 +1,8 @@
-/* global jest, afterEach */
+/* global jest, afterEach, beforeEach */
 import "react-native-gesture-handler/jestSetup";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { notifyManager, timeoutManager } from "@tanstack/react-query";
-import { act, configure } from "@testing-library/react-native";
+import { timeoutManager } from "@tanstack/react-query";
+import { configure } from "@testing-library/react-native";
 import { setUpTests as setUpReanimated } from "react-native-reanimated";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
@@ -29,8 +29,11 @@ jest.mock("expo-font", () => ({
 setUpReanimated();
 configure({ asyncUtilTimeout: 10_000 });
 
-// Responses arrive from a real HTTP server, outside any act() of the test.
-notifyManager.setNotifyFunction((notify) => act(notify));
+// Real HTTP responses and navigation timers update the tree at any moment, so no act() can wrap
+// them; tests await the result with findBy and waitFor. An explicit act() still works.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // Otherwise react-query's five-minute cache timers keep Jest from exiting.
 timeoutManager.setTimeoutProvider({

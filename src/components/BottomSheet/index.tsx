@@ -26,12 +26,8 @@ export default function BottomSheet({ isVisible, title, onClose, children }: Pro
       animationType="fade"
       onRequestClose={onClose}
     >
-      <Pressable
-        aria-hidden
-        onPress={onClose}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-      />
-      <KeyboardAvoider style={styles.container}>
+      <KeyboardAvoider style={[styles.container, { backgroundColor: colors.backdrop }]}>
+        <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View
           entering={SlideInDown.duration(220)}
           onAccessibilityEscape={onClose}
@@ -58,7 +54,7 @@ export default function BottomSheet({ isVisible, title, onClose, children }: Pro
 }
 
 const styles = StyleSheet.create({
-  container: { justifyContent: "flex-end", pointerEvents: "box-none" },
+  container: { justifyContent: "flex-end" },
   sheet: { maxHeight: "88%", borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl },
   header: {
     flexDirection: "row",

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import EmptyState from "@/components/EmptyState";
 import type { IconName } from "@/components/Icon";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { getErrorKind, getErrorMessage, type ErrorKind } from "@/lib/api/errors";
+import { getErrorBody, getErrorKind, type ErrorKind } from "@/lib/api/errors";
 
 type Props = { error: unknown; onRetry: () => void; isRetrying?: boolean };
 
@@ -19,12 +19,13 @@ export default function ErrorState({ error, onRetry, isRetrying }: Props): React
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const kind = isOnline ? getErrorKind(error) : "offline";
+  const serverMessage = kind === "other" ? getErrorBody(error)?.message : undefined;
 
   return (
     <EmptyState
       icon={errorIcons[kind]}
       title={t(`errors.${kind}.title`)}
-      message={kind === "other" ? getErrorMessage(error) : t(`errors.${kind}.hint`)}
+      message={serverMessage ?? t(`errors.${kind}.hint`)}
       action={{ label: t("retry"), onPress: onRetry, isBusy: isRetrying }}
     />
   );

@@ -1,6 +1,6 @@
 import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
 import { useFormik } from "formik";
-import type { ReactElement } from "react";
+import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { Trans, useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Banner from "@/components/Banner";
@@ -50,7 +50,13 @@ export default function CodeStep({ email, onChangeEmail, onSignedIn }: Props): R
     if (!isBlocked && !form.isSubmitting) void form.submitForm();
   }
 
-  async function changeCode(input: string): Promise<void> {
+  // An effect, because formik submits the values of the last render.
+  const submitCompletedCode = useEffectEvent(submitCode);
+  useEffect(() => {
+    if (form.values.code.length === CODE_LENGTH) submitCompletedCode();
+  }, [form.values.code]);
+
+  function changeCode(input: string): void {
     const previousCode = form.values.code;
     // Typing or pasting after a rejected code starts a new one.
     const isAppended =
@@ -61,8 +67,7 @@ export default function CodeStep({ email, onChangeEmail, onSignedIn }: Props): R
     if (form.isSubmitting) return;
 
     form.setErrors({});
-    await form.setFieldValue("code", code);
-    if (code.length === CODE_LENGTH) submitCode();
+    void form.setFieldValue("code", code);
   }
 
   function resetForNewCode(): void {
@@ -89,7 +94,7 @@ export default function CodeStep({ email, onChangeEmail, onSignedIn }: Props): R
         <CodeInput
           value={form.values.code}
           hasError={Boolean(form.errors.code)}
-          onChangeText={(input) => void changeCode(input)}
+          onChangeText={changeCode}
         />
         {form.errors.code && <FieldError message={form.errors.code} />}
       </View>
