@@ -1,3 +1,4 @@
+import type { Award, PointsEntry, ViewerAward, Vote } from "@/lib/api/generated/types.gen";
 import {
   createCities,
   createCountries,
@@ -6,6 +7,8 @@ import {
   createShows,
 } from "./fixtures/catalog";
 import { createProfile } from "./fixtures/profile";
+import { createBadges } from "./fixtures/rewards";
+import { createSeason, createVoteTotals } from "./fixtures/votes";
 
 export function createApiState() {
   return {
@@ -17,6 +20,12 @@ export function createApiState() {
     shows: createShows(),
     performances: createPerformances(),
     halls: [createHall()],
+    votes: [] as Vote[],
+    voteTotals: createVoteTotals(),
+    award: { season: createSeason() } as Award,
+    viewerAwards: [] as ViewerAward[],
+    badges: createBadges(),
+    pointsEntries: [] as PointsEntry[],
   };
 }
 

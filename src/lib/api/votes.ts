@@ -1,0 +1,67 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { useSession } from "@/hooks/useSession";
+import {
+  getProfileOptions,
+  listMyVotesOptions,
+  listVoteTotalsOptions,
+} from "./generated/@tanstack/react-query.gen";
+import { castVote, withdrawVote } from "./generated/sdk.gen";
+import type { Vote, VoteTotal } from "./generated/types.gen";
+import { PERSIST_PRIVATE, PERSIST_PUBLIC } from "./queryClient";
+import { selectItems } from "./selectItems";
+
+export function useVoteTotals(): UseQueryResult<VoteTotal[]> {
+  return useQuery({ ...listVoteTotalsOptions(), ...PERSIST_PUBLIC, select: selectItems });
+}
+
+/** The latest first. */
+export function useMyVotes(): UseQueryResult<Vote[]> {
+  const { isSignedIn } = useSession();
+  return useQuery({
+    ...listMyVotesOptions(),
+    ...PERSIST_PRIVATE,
+    enabled: isSignedIn,
+    select: selectItems,
+  });
+}
+
+export function useCastVote(): UseMutationResult<Vote, Error, { showId: string; cityId: string }> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (body) => (await castVote({ body })).data,
+    onSuccess: (vote) => replaceCachedVote(queryClient, vote.showId, vote),
+  });
+}
+
+export function useWithdrawVote(): UseMutationResult<unknown, Error, { showId: string }> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (path) => withdrawVote({ path }),
+    onSuccess: (_response, { showId }) => replaceCachedVote(queryClient, showId, null),
+  });
+}
+
+async function replaceCachedVote(
+  queryClient: QueryClient,
+  showId: string,
+  vote: Vote | null,
+): Promise<void> {
+  const { queryKey } = listMyVotesOptions();
+  // A request sent before the write, as after sign-in, would otherwise restore the old list.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, (cached) => {
+    if (!cached) return cached;
+    const otherVotes = cached.items.filter((item) => item.showId !== showId);
+    return { items: vote ? [vote, ...otherVotes] : otherVotes };
+  });
+  for (const query of [listMyVotesOptions(), listVoteTotalsOptions(), getProfileOptions()]) {
+    void queryClient.invalidateQueries({ queryKey: query.queryKey });
+  }
+}
