@@ -29,6 +29,9 @@ import type { StackParamList } from "./navigation";
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+// Android mounts a centred title as a view even when the header is hidden.
+const noHeader = { headerShown: false, headerTitle: () => null };
+
 /** A page adjusts its own header with `navigation.setOptions`. */
 export default function Routes(): ReactElement {
   const { t } = useTranslation();
@@ -47,13 +50,13 @@ export default function Routes(): ReactElement {
         headerBackTitle: t("back"),
       })}
     >
-      <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+      <Stack.Screen name="Tabs" component={Tabs} options={noHeader} />
       <Stack.Screen name="CityPicker" component={CityPickerPage} />
-      <Stack.Screen name="Show" component={ShowPage} options={{ headerShown: false }} />
+      <Stack.Screen name="Show" component={ShowPage} options={noHeader} />
       <Stack.Screen
         name="PosterViewer"
         component={PosterViewerPage}
-        options={{ headerShown: false, presentation: "fullScreenModal", animation: "fade" }}
+        options={{ ...noHeader, presentation: "fullScreenModal", animation: "fade" }}
       />
       <Stack.Screen name="Discussion" component={DiscussionPage} />
       <Stack.Screen name="WishList" component={WishListPage} />
