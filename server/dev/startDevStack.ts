@@ -1,5 +1,4 @@
-import { createFreedomPayGateway } from "../src/adapters/freedomPay/freedomPayGateway.ts";
-import { createSmtpMailer } from "../src/adapters/smtpMailer.ts";
+import { createAdapters } from "../src/adapters/createAdapters.ts";
 import { loadConfig, type Config } from "../src/config.ts";
 import { closeDatabase, createDatabase } from "../src/db/client.ts";
 import { startScheduler } from "../src/jobs/scheduler.ts";
@@ -93,16 +92,7 @@ export async function startDevStack(options: DevStackOptions): Promise<DevStack>
   });
   const logger = createLogger(config.LOG_LEVEL);
   const db = createDatabase(databaseUrl, config.DATABASE_POOL_SIZE);
-  const mailer = createSmtpMailer({ smtpUrl: config.SMTP_URL, from: config.MAIL_FROM });
-  const paymentGateway = createFreedomPayGateway({
-    ...merchant,
-    url: config.FREEDOM_PAY_URL,
-    publicUrl: config.PUBLIC_URL,
-    isTestingMode: config.FREEDOM_PAY_TESTING_MODE,
-    kazakhLanguageCode: config.FREEDOM_PAY_KAZAKH_LANGUAGE_CODE,
-    receiptTaxType: config.FREEDOM_PAY_RECEIPT_TAX_TYPE ?? null,
-    logger,
-  });
+  const { mailer, paymentGateway } = createAdapters(config, logger);
   const context = { db, clock, mailer, paymentGateway, logger, config };
 
   api.server.on("request", createDevApp(context, options.adminDirectory));

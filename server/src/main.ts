@@ -1,6 +1,5 @@
 import { once } from "node:events";
-import { createFreedomPayGateway } from "./adapters/freedomPay/freedomPayGateway.ts";
-import { createSmtpMailer } from "./adapters/smtpMailer.ts";
+import { createAdapters } from "./adapters/createAdapters.ts";
 import { createApp } from "./app.ts";
 import { runCommand } from "./commands/runCommand.ts";
 import { loadConfig } from "./config.ts";
@@ -20,16 +19,7 @@ await runCommand(async () => {
   const db = createDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
   await migrateDatabase(db);
 
-  const mailer = createSmtpMailer({ smtpUrl: config.SMTP_URL, from: config.MAIL_FROM });
-  const paymentGateway = createFreedomPayGateway({
-    url: config.FREEDOM_PAY_URL,
-    merchantId: config.FREEDOM_PAY_MERCHANT_ID,
-    secretKey: config.FREEDOM_PAY_SECRET_KEY,
-    publicUrl: config.PUBLIC_URL,
-    isTestingMode: config.FREEDOM_PAY_TESTING_MODE,
-    kazakhLanguageCode: config.FREEDOM_PAY_KAZAKH_LANGUAGE_CODE,
-    receiptTaxType: config.FREEDOM_PAY_RECEIPT_TAX_TYPE ?? null,
-  });
+  const { mailer, paymentGateway } = createAdapters(config, logger);
   const context = { db, clock: systemClock, mailer, paymentGateway, logger, config };
 
   const listener = await listen(createApp(context), { port: config.PORT });

@@ -3,7 +3,7 @@ import { onTestFinished } from "vitest";
 import { createFakeClock } from "../dev/fakeClock.ts";
 import { startFakeFreedomPay } from "../dev/freedomPay/startFakeFreedomPay.ts";
 import { LOOPBACK_HOST, startHttpServer } from "../dev/startHttpServer.ts";
-import { createFreedomPayGateway } from "../src/adapters/freedomPay/freedomPayGateway.ts";
+import { createAdapters } from "../src/adapters/createAdapters.ts";
 import type { EmailMessage } from "../src/adapters/mailer.ts";
 import { createApp } from "../src/app.ts";
 import { loadConfig } from "../src/config.ts";
@@ -46,20 +46,14 @@ export async function createTestApp(environment: Record<string, string> = {}) {
   });
   const emails: EmailMessage[] = [];
   const logLines: string[] = [];
+  const logger = createLogger("debug", { write: (line) => logLines.push(line) });
   const context: AppContext = {
     db,
     clock,
     config,
-    logger: createLogger("debug", { write: (line) => logLines.push(line) }),
+    logger,
     mailer: { sendEmail: async (message) => void emails.push(message) },
-    paymentGateway: createFreedomPayGateway({
-      ...merchant,
-      url: provider.url,
-      publicUrl: url,
-      isTestingMode: false,
-      kazakhLanguageCode: config.FREEDOM_PAY_KAZAKH_LANGUAGE_CODE,
-      receiptTaxType: config.FREEDOM_PAY_RECEIPT_TAX_TYPE ?? null,
-    }),
+    paymentGateway: createAdapters(config, logger).paymentGateway,
   };
   server.on("request", createApp(context));
 

@@ -41,6 +41,9 @@ export function describeConnectionError(error: unknown): string | undefined {
   if (ACCESS_ERROR_CODES.has(code)) {
     return `MySQL denied access (${code}). Check the user and password in DATABASE_URL.`;
   }
+  if (code === "PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED") {
+    return "MySQL denied access without TLS. Check the password in DATABASE_URL, and add ?ssl={} to it, or ?allowPublicKeyRetrieval=true for a server on this machine.";
+  }
   if (code === "ER_BAD_DB_ERROR") return "The database named in DATABASE_URL does not exist.";
   return undefined;
 }
