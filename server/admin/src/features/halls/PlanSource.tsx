@@ -1,6 +1,6 @@
 import GridViewOutlined from "@mui/icons-material/GridViewOutlined";
 import UploadFileOutlined from "@mui/icons-material/UploadFileOutlined";
-import { Button, Stack } from "@mui/material";
+import { ToggleButton, ToggleButtonGroup } from "@mui/material";
 import { type ReactElement, useState } from "react";
 import { useTranslate } from "react-admin";
 import type { PlannedSeat } from "../../api/generated/types.gen.ts";
@@ -26,19 +26,19 @@ export function PlanSource({ isReplacement, onPlan }: Props): ReactElement {
       )}
       sx={source ? undefined : { "& > :first-of-type": { mb: 0 } }}
       actions={
-        <Stack direction="row" flexWrap="wrap" gap={1}>
+        <ToggleButtonGroup exclusive size="small" color="primary" value={source ?? null}>
           {SOURCES.map(({ name, Icon }) => (
-            <Button
+            <ToggleButton
               key={name}
-              variant={source === name ? "contained" : "outlined"}
-              aria-pressed={source === name}
-              startIcon={<Icon />}
+              value={name}
               onClick={() => setSource(name)}
+              sx={{ gap: 0.75, px: 1.5 }}
             >
+              <Icon fontSize="small" />
               {translate(`halls.source.${name}`)}
-            </Button>
+            </ToggleButton>
           ))}
-        </Stack>
+        </ToggleButtonGroup>
       }
     >
       {/* Both panels stay mounted, so that switching between them keeps their input. */}

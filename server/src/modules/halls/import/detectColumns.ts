@@ -25,7 +25,7 @@ export type TableLayout = {
 
 // Matched against a header in lower case, without punctuation, spaces and bracketed notes.
 const HEADER_PATTERNS: Record<ColumnField, RegExp> = {
-  section: /^(section|sector|block|area|сектор|секция|часть?зала|блок|бөлім|бөлік)(name|атауы)?$/,
+  section: /^(section|sector|block|area|сектор|секция|частьзала|блок|бөлім|бөлік)(name|атауы)?$/,
   row: /^(row(number|no|name|label)?|(номер)?ряда?|қатар(нөмірі)?)$/,
   seat: /^((seat|place)s?(number|no|label|from|start)?|(first|from|start)(seat)?|number|(номер)?мест[оа](с|от)?|(первое|начальное)место|с|от|сместа|начало|номер|орын(дар)?(нөмірі|бастап|басы)?|(бірінші|алғашқы|бастапқы)орын|орыннан|бастап|басы)$/,
   lastSeat:

@@ -36,6 +36,7 @@ describe("importHall with a CSV file", () => {
     ["commas", (text) => text.replaceAll(";", ",")],
     ["tabs", (text) => text.replaceAll(";", "\t")],
     ["a title and empty lines", (text) => `Схема зала, большая сцена\n;;;;\n\n${text}\n\n`],
+    ["200,000 trailing empty lines", (text) => text + "\n;;;;".repeat(200_000)],
     ["a total line", (text) => `${text}\nИтого;;;9;`],
     ["stray spaces", (text) => text.replace("Партер;2", " Партер\u00A0; 2 ")],
     ["a merged section cell", (text) => text.replace("Партер;2", ";2")],
@@ -174,6 +175,7 @@ describe("importHall with an invalid file", () => {
 
   it.each([
     ["file_too_large", Buffer.alloc(MAX_FILE_BYTES + 1, "a")],
+    ["file_too_large", Buffer.from(`row,seat${"\n".repeat(100_000)}1,1`)],
     ["no_seats", Buffer.from("")],
     ["no_seats", Buffer.from("row,seat\n")],
     ["unreadable_file", Buffer.from([0x89, 0x50, 0x4e, 0x47, 0, 0, 0, 13])],

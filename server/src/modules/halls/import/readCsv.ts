@@ -3,10 +3,13 @@ import { ImportError } from "./importIssue.ts";
 import { appendRecord, type TableRecord } from "./table.ts";
 
 const DELIMITER_SAMPLE_LENGTH = 16 * 1024;
+const MAX_LINE_COUNT = 100_000;
 
 export function readCsv(text: string): TableRecord[] {
   if (text.includes("\0")) throw new ImportError([{ code: "unreadable_file" }]);
-  const normalizedText = text.replace(/\r\n?/g, "\n");
+  // Excel can append up to a million lines that hold only separators.
+  const contentLength = text.search(/[^\s,;][\s,;]*$/) + 1;
+  const normalizedText = text.slice(0, contentLength).replace(/\r\n?/g, "\n");
   const records: TableRecord[] = [];
   let line = 0;
   Papa.parse<string[]>(normalizedText, {
@@ -14,6 +17,7 @@ export function readCsv(text: string): TableRecord[] {
     newline: "\n",
     step: ({ data, errors }) => {
       line += 1;
+      if (line > MAX_LINE_COUNT) throw new ImportError([{ code: "file_too_large" }]);
       if (errors.some((error) => error.code === "MissingQuotes")) {
         throw new ImportError([{ code: "unreadable_file", line }]);
       }

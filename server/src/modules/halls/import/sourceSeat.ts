@@ -14,6 +14,7 @@ export type SourceSeat = Omit<PlannedSeat, "number" | "x" | "y"> & {
 export function normalizeText(text: string): string {
   return text
     .normalize("NFC")
+    .replace(/[０-９]/g, (digit) => digit.normalize("NFKC"))
     .replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, "")
     .replace(/[\s\p{Cc}]+/gu, " ")
     .trim()

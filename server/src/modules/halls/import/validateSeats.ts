@@ -37,7 +37,8 @@ export function findCollisions<T extends SourceSeat>(
     if (!firstSeat) {
       firstSeats.set(getKey(seat), seat);
     } else if (line === undefined || issues.at(-1)?.line !== line) {
-      issues.push({ code, line, firstLine: firstSeat.line, section, row, label });
+      const firstLine = firstSeat.line === line ? undefined : firstSeat.line;
+      issues.push({ code, line, firstLine, section, row, label });
     }
   }
   return issues;
