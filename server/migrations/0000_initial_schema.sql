@@ -136,6 +136,7 @@ CREATE TABLE `author_blocks` (
 	`id` varchar(36) character set utf8mb4 collate utf8mb4_bin NOT NULL,
 	`user_id` varchar(36) character set utf8mb4 collate utf8mb4_bin NOT NULL,
 	`author_id` varchar(36) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`post_id` varchar(36) character set utf8mb4 collate utf8mb4_bin,
 	`created_at` datetime(3) NOT NULL,
 	CONSTRAINT `author_blocks_id` PRIMARY KEY(`id`),
 	CONSTRAINT `author_blocks_user_author` UNIQUE(`user_id`,`author_id`)
@@ -403,6 +404,7 @@ ALTER TABLE `check_ins` ADD CONSTRAINT `check_ins_ticket_id_tickets_id_fk` FOREI
 ALTER TABLE `check_ins` ADD CONSTRAINT `check_ins_staff_id_staff_members_id_fk` FOREIGN KEY (`staff_id`) REFERENCES `staff_members`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `author_blocks` ADD CONSTRAINT `author_blocks_user_id_profiles_user_id_fk` FOREIGN KEY (`user_id`) REFERENCES `profiles`(`user_id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `author_blocks` ADD CONSTRAINT `author_blocks_author_id_profiles_user_id_fk` FOREIGN KEY (`author_id`) REFERENCES `profiles`(`user_id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `author_blocks` ADD CONSTRAINT `author_blocks_post_id_posts_id_fk` FOREIGN KEY (`post_id`) REFERENCES `posts`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `post_authors` ADD CONSTRAINT `post_authors_user_id_profiles_user_id_fk` FOREIGN KEY (`user_id`) REFERENCES `profiles`(`user_id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `post_reports` ADD CONSTRAINT `post_reports_post_id_posts_id_fk` FOREIGN KEY (`post_id`) REFERENCES `posts`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `post_reports` ADD CONSTRAINT `post_reports_user_id_profiles_user_id_fk` FOREIGN KEY (`user_id`) REFERENCES `profiles`(`user_id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
