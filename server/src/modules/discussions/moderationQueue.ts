@@ -1,0 +1,97 @@
+import { and, eq, inArray, isNotNull, isNull, or } from "drizzle-orm";
+import type { Queryable } from "../../db/client.ts";
+import { shows } from "../../db/schema/catalog.ts";
+import { postAuthors, postReports, posts } from "../../db/schema/discussions.ts";
+import { profiles } from "../../db/schema/profiles.ts";
+import { requireFound } from "../../http/errors.ts";
+import {
+  containsText,
+  getPageOffset,
+  getPageOrder,
+  type PageQuery,
+} from "../../http/pagination.ts";
+import type { ModeratedPost, ModeratedPostQuery, Suspension } from "./schemas.ts";
+
+const contactColumns = { email: profiles.email, displayName: profiles.displayName };
+const isReportOpen = isNull(postReports.resolvedAt);
+
+export async function listModeratedPosts(
+  db: Queryable,
+  query: ModeratedPostQuery,
+): Promise<{ items: ModeratedPost[]; total: number }> {
+  const reportedIds = db.select({ id: postReports.postId }).from(postReports).where(isReportOpen);
+  const conditionByState = {
+    reported: inArray(posts.id, reportedIds),
+    hidden: eq(posts.hidden, true),
+    all: undefined,
+  };
+  const condition = and(
+    conditionByState[query.state],
+    query.showId ? eq(posts.showId, query.showId) : undefined,
+    query.userId ? eq(posts.userId, query.userId) : undefined,
+    query.q ? containsText(posts.text, query.q) : undefined,
+  );
+  const openReportCount = db.$count(
+    postReports,
+    and(eq(postReports.postId, posts.id), isReportOpen),
+  );
+  const rows = await db
+    .select({
+      post: posts,
+      showTitle: shows.title,
+      author: { userId: profiles.userId, ...contactColumns },
+      suspendedAt: postAuthors.suspendedAt,
+      openReportCount,
+    })
+    .from(posts)
+    .innerJoin(shows, eq(shows.id, posts.showId))
+    .leftJoin(profiles, eq(profiles.userId, posts.userId))
+    .leftJoin(postAuthors, eq(postAuthors.userId, posts.userId))
+    .where(condition)
+    .orderBy(getPageOrder(query, { createdAt: posts.createdAt }), posts.id)
+    .limit(query.perPage)
+    .offset(getPageOffset(query));
+  return {
+    items: rows.map(({ post, author, suspendedAt, ...details }) => ({
+      ...post,
+      ...details,
+      author: author && { ...author, isSuspended: suspendedAt !== null },
+      createdAt: post.createdAt.toISOString(),
+    })),
+    total: await db.$count(posts, condition),
+  };
+}
+
+export async function listSuspensions(
+  db: Queryable,
+  query: PageQuery,
+): Promise<{ items: Suspension[]; total: number }> {
+  const { q } = query;
+  const matchingIds = q
+    ? db
+        .select({ userId: profiles.userId })
+        .from(profiles)
+        .where(
+          or(containsText(profiles.email, q.toLowerCase()), containsText(profiles.displayName, q)),
+        )
+    : undefined;
+  const condition = and(
+    isNotNull(postAuthors.suspendedAt),
+    matchingIds && inArray(postAuthors.userId, matchingIds),
+  );
+  const rows = await db
+    .select({ id: postAuthors.userId, ...contactColumns, suspendedAt: postAuthors.suspendedAt })
+    .from(postAuthors)
+    .innerJoin(profiles, eq(profiles.userId, postAuthors.userId))
+    .where(condition)
+    .orderBy(getPageOrder(query, { suspendedAt: postAuthors.suspendedAt }), postAuthors.userId)
+    .limit(query.perPage)
+    .offset(getPageOffset(query));
+  return {
+    items: rows.map((row) => ({
+      ...row,
+      suspendedAt: requireFound(row.suspendedAt).toISOString(),
+    })),
+    total: await db.$count(postAuthors, condition),
+  };
+}

@@ -1,0 +1,78 @@
+import { and, desc, eq, inArray, isNull, lt, notInArray, or, type SQL } from "drizzle-orm";
+import type { Queryable } from "../../db/client.ts";
+import { authorBlocks, posts } from "../../db/schema/discussions.ts";
+import { profiles } from "../../db/schema/profiles.ts";
+import type { Locale } from "../../lib/locale.ts";
+import { getPublishedShow } from "../catalog/shows.ts";
+import { authorColumns, type AuthorProfile, describeAuthor } from "./describeAuthor.ts";
+import type { Post, PostPage, PostPageQuery } from "./schemas.ts";
+
+export type PostRow = typeof posts.$inferSelect;
+
+/** `userId` is null for a guest. */
+type Reader = { userId: string | null; locale: Locale };
+
+export function serializePost(post: PostRow, author: AuthorProfile | null, reader: Reader): Post {
+  return {
+    id: post.id,
+    showId: post.showId,
+    ...describeAuthor(author, reader.locale),
+    text: post.text,
+    createdAt: post.createdAt.toISOString(),
+    isOwn: reader.userId !== null && post.userId === reader.userId,
+  };
+}
+
+function formatCursor({ createdAt, id }: PostRow): string {
+  return `${createdAt.getTime()}_${id}`;
+}
+
+function isOlderThanCursor(cursor: string): SQL | undefined {
+  const separatorIndex = cursor.indexOf("_");
+  const createdAt = new Date(Number(cursor.slice(0, separatorIndex)));
+  const id = cursor.slice(separatorIndex + 1);
+  return or(lt(posts.createdAt, createdAt), and(eq(posts.createdAt, createdAt), lt(posts.id, id)));
+}
+
+async function listBlockedAuthorIds(db: Queryable, userId: string): Promise<string[]> {
+  const blocks = await db.select().from(authorBlocks).where(eq(authorBlocks.userId, userId));
+  return blocks.map(({ authorId }) => authorId);
+}
+
+/** One page of a show's thread, newest first, without hidden posts and blocked authors. */
+export async function listPosts(
+  db: Queryable,
+  { showId, cursor, limit, reader }: PostPageQuery & { showId: string; reader: Reader },
+): Promise<PostPage> {
+  await getPublishedShow(db, showId);
+  const blockedIds = reader.userId ? await listBlockedAuthorIds(db, reader.userId) : [];
+  const isInThread = and(eq(posts.showId, showId), eq(posts.hidden, false));
+
+  const rows = await db
+    .select({ post: posts, author: authorColumns })
+    .from(posts, { forceIndex: "posts_thread" })
+    .leftJoin(profiles, eq(profiles.userId, posts.userId))
+    .where(
+      and(
+        isInThread,
+        or(isNull(posts.userId), notInArray(posts.userId, blockedIds)),
+        cursor ? isOlderThanCursor(cursor) : undefined,
+      ),
+    )
+    .orderBy(desc(posts.createdAt), desc(posts.id))
+    .limit(limit + 1);
+  const pageRows = rows.slice(0, limit);
+  const lastRow = pageRows.at(-1);
+
+  // Two counts, so that the large one reads only the index and not every post's author.
+  const postCount = await db.$count(posts, isInThread);
+  const blockedPostCount = await db.$count(
+    posts,
+    and(isInThread, inArray(posts.userId, blockedIds)),
+  );
+  return {
+    items: pageRows.map(({ post, author }) => serializePost(post, author, reader)),
+    total: postCount - blockedPostCount,
+    nextCursor: lastRow && rows.length > limit ? formatCursor(lastRow.post) : null,
+  };
+}
