@@ -1,14 +1,18 @@
 import type { Route } from "./route";
 import { authRoutes } from "./routes/auth";
 import { catalogRoutes } from "./routes/catalog";
+import { postRoutes } from "./routes/posts";
 import { profileRoutes } from "./routes/profile";
 import { rewardRoutes } from "./routes/rewards";
+import { supportRoutes } from "./routes/support";
 import { voteRoutes } from "./routes/votes";
 
 export const routes: Route[] = [
   ...authRoutes,
   ...catalogRoutes,
+  ...postRoutes,
   ...profileRoutes,
   ...rewardRoutes,
+  ...supportRoutes,
   ...voteRoutes,
 ];

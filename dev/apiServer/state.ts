@@ -1,4 +1,11 @@
-import type { Award, PointsEntry, ViewerAward, Vote } from "@/lib/api/generated/types.gen";
+import type {
+  AuthorBlock,
+  Award,
+  PointsEntry,
+  SupportThread,
+  ViewerAward,
+  Vote,
+} from "@/lib/api/generated/types.gen";
 import {
   createCities,
   createCountries,
@@ -6,6 +13,7 @@ import {
   createPerformances,
   createShows,
 } from "./fixtures/catalog";
+import { createPosts } from "./fixtures/posts";
 import { createProfile } from "./fixtures/profile";
 import { createBadges } from "./fixtures/rewards";
 import { createSeason, createVoteTotals } from "./fixtures/votes";
@@ -24,6 +32,10 @@ export function createApiState() {
     voteTotals: createVoteTotals(),
     award: { season: createSeason() } as Award,
     viewerAwards: [] as ViewerAward[],
+    posts: createPosts(),
+    postingStatus: { hasAcceptedRules: true, isSuspended: false },
+    authorBlocks: [] as AuthorBlock[],
+    supportThreads: [] as SupportThread[],
     badges: createBadges(),
     pointsEntries: [] as PointsEntry[],
   };

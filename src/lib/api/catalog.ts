@@ -1,9 +1,4 @@
-import {
-  useQuery,
-  useQueryClient,
-  type QueryKey,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import {
   getPerformanceOptions,
   getShowOptions,
@@ -15,6 +10,7 @@ import {
 import type { City, Country, Performance, Show } from "./generated/types.gen";
 import { PERSIST_PUBLIC } from "./queryClient";
 import { selectItems } from "./selectItems";
+import { useListItemAsInitialData } from "./useListItemAsInitialData";
 
 export function useCountries(): UseQueryResult<Country[]> {
   return useQuery({ ...listCountriesOptions(), ...PERSIST_PUBLIC, select: selectItems });
@@ -44,16 +40,4 @@ export function usePerformance(id: string): UseQueryResult<Performance> {
     id,
   );
   return useQuery({ ...getPerformanceOptions({ path: { id } }), ...initialOptions });
-}
-
-/** Lets a detail screen open at once, and offline, from the stored list. */
-function useListItemAsInitialData<Item extends { id: string }>(
-  listKey: QueryKey,
-  id: string,
-): { initialData: Item | undefined; initialDataUpdatedAt: number | undefined } {
-  const listState = useQueryClient().getQueryState<{ items: Item[] }>(listKey);
-  return {
-    initialData: listState?.data?.items.find((item) => item.id === id),
-    initialDataUpdatedAt: listState?.dataUpdatedAt,
-  };
 }
