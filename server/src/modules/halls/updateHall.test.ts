@@ -94,19 +94,22 @@ describe("PUT /staff/halls/:id", () => {
   it.each([
     [10 * MINUTE_MS - 1, 409],
     [10 * MINUTE_MS, 200],
-  ])("answers the removal of a seat held %i ms ago with %i", async (elapsedMs, expectedStatus) => {
-    const { app, performance, updateSeats } = await createHallInUse();
-    await createHold(app, { performance });
-    app.clock.advance(elapsedMs);
+  ])(
+    "responds to the removal of a seat held %i ms ago with %i",
+    async (elapsedMs, expectedStatus) => {
+      const { app, performance, updateSeats } = await createHallInUse();
+      await createHold(app, { performance });
+      app.clock.advance(elapsedMs);
 
-    expect((await updateSeats(removeFirstSeat)).status).toBe(expectedStatus);
-  });
+      expect((await updateSeats(removeFirstSeat)).status).toBe(expectedStatus);
+    },
+  );
 
   it.each([
     [1, 409],
     [12, 200],
   ])(
-    "answers the removal of a sold seat %i h after the start with %i",
+    "responds to the removal of a sold seat %i h after the start with %i",
     async (hours, expectedStatus) => {
       const { app, performance, updateSeats } = await createHallInUse();
       await createPaidOrder(app, { performance });

@@ -1,7 +1,7 @@
 import type { Placement } from "../plan/arrangeTiers.ts";
 
 // Words of section names in English, Russian, Kazakh, Kyrgyz, German, French and Finnish.
-const PLACEMENT_WORDS: [Placement, RegExp][] = [
+const PLACEMENT_PATTERNS: [Placement, RegExp][] = [
   ["left", /^(left|лев\p{L}*|слева|сол|links|linker?|gauche|vasen)$/u],
   ["right", /^(right|прав\p{L}*|справа|оң|rechts|rechter?|droite?|oikea)$/u],
   ["center", /^(cent(er|re|ral)|middle|центр\p{L}*|середина|орта\p{L}*|орто|mitte|keski)$/u],
@@ -26,11 +26,13 @@ export type SectionHints = {
 
 export function parseSectionName(name: string): SectionHints {
   const text = name.toLowerCase();
-  const words = text.split(/[^\p{L}\d]+/u).filter(Boolean);
-  const match = PLACEMENT_WORDS.find(([, pattern]) => words.some((word) => pattern.test(word)));
+  const tokens = text.split(/[^\p{L}\d]+/u).filter(Boolean);
+  const match = PLACEMENT_PATTERNS.find(([, pattern]) =>
+    tokens.some((token) => pattern.test(token)),
+  );
   return {
     placement: match?.[0] ?? "center",
-    tierName: words.filter((word) => !match?.[1].test(word) && !SIDE_NOUN.test(word)).join(" "),
+    tierName: tokens.filter((token) => !match?.[1].test(token) && !SIDE_NOUN.test(token)).join(" "),
     level: UPPER_LEVEL_PATTERNS.findLastIndex((pattern) => pattern.test(text)),
     isBox: BOX_PATTERN.test(text),
   };

@@ -41,7 +41,7 @@ export function ColumnMappingTable({ columns, mapping, onChange }: Props): React
           display: "grid",
           gap: 1.5,
           mt: 1,
-          gridTemplateColumns: "repeat(auto-fill, minmax(185px, 1fr))",
+          gridTemplateColumns: "repeat(auto-fill, minmax(170px, 1fr))",
         }}
       >
         {columns.map(({ header, sampleValues }, index) => (

@@ -23,7 +23,13 @@ export function PlanEditor({ history }: { history: PlanHistory }): ReactElement 
     [history.seats],
   );
   const zones = useMemo(
-    () => [...new Set(seats.toSorted((a, b) => a.y - b.y).map((seat) => seat.zone))],
+    () => [
+      ...new Set(
+        seats
+          .toSorted((a, b) => a.y - b.y || a.zone.localeCompare(b.zone))
+          .map((seat) => seat.zone),
+      ),
+    ],
     [seats],
   );
   const selectedSeats = seats.filter((seat) => selectedSeatIds.has(seat.seatId));
