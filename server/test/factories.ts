@@ -1,4 +1,5 @@
 import { addDays } from "date-fns";
+import type { AppContext } from "../src/context.ts";
 import { cities, halls, hallSeats, performances, shows } from "../src/db/schema/catalog.ts";
 import { notificationTopics, profiles } from "../src/db/schema/profiles.ts";
 import { staffMembers, type StaffRole } from "../src/db/schema/staff.ts";
@@ -6,13 +7,17 @@ import { insertInBatches } from "../src/db/insertInBatches.ts";
 import { createId } from "../src/lib/ids.ts";
 import { createStaffSession, createViewerSession } from "../src/modules/auth/sessions.ts";
 import { createPerformanceSeats } from "../src/modules/seats/seatStates.ts";
-import type { TestApp } from "./createTestApp.ts";
+
+/** What the factories need from a test app or a benchmark cluster. */
+export type FactoryApp = Pick<AppContext, "db" | "clock"> & {
+  context: Pick<AppContext, "db" | "clock" | "config">;
+};
 
 export type TestViewer = Awaited<ReturnType<typeof createViewer>>;
 export type TestPerformance = Awaited<ReturnType<typeof createPerformance>>;
 
 export async function createCity(
-  app: TestApp,
+  app: FactoryApp,
   overrides: Partial<typeof cities.$inferInsert> = {},
 ) {
   const city = {
@@ -26,7 +31,10 @@ export async function createCity(
   return city;
 }
 
-export async function createShow(app: TestApp, overrides: Partial<typeof shows.$inferInsert> = {}) {
+export async function createShow(
+  app: FactoryApp,
+  overrides: Partial<typeof shows.$inferInsert> = {},
+) {
   const show = {
     id: createId(),
     title: { kk: "Қыз Жібек", ru: "Кыз Жибек", en: "Kyz Zhibek" },
@@ -44,7 +52,7 @@ export async function createShow(app: TestApp, overrides: Partial<typeof shows.$
 }
 
 /** Seats `s1`, `s2`, ... in rows of ten, all in section `Stalls` and zone `A`. */
-export async function createHall(app: TestApp, { seatCount = 20 } = {}) {
+export async function createHall(app: FactoryApp, { seatCount = 20 } = {}) {
   const hall = {
     id: createId(),
     name: { kk: "Үлкен зал", ru: "Большой зал", en: "Main hall" },
@@ -73,7 +81,7 @@ export async function createHall(app: TestApp, { seatCount = 20 } = {}) {
 
 /** On sale, ten days away, at 5,000 ₸ a seat. Creates the show, city and hall that it is not given. */
 export async function createPerformance(
-  app: TestApp,
+  app: FactoryApp,
   overrides: Partial<typeof performances.$inferInsert> = {},
 ) {
   const now = app.clock.now();
@@ -97,7 +105,7 @@ export async function createPerformance(
 
 /** A signed-in viewer: pass it to `app.request`. */
 export async function createViewer(
-  app: TestApp,
+  app: FactoryApp,
   overrides: Partial<typeof profiles.$inferInsert> = {},
 ) {
   const userId = createId();
@@ -115,7 +123,7 @@ export async function createViewer(
 }
 
 /** A signed-in staff member: pass it to `app.request`. */
-export async function createStaff(app: TestApp, role: StaffRole = "admin") {
+export async function createStaff(app: FactoryApp, role: StaffRole = "admin") {
   const id = createId();
   const staffMember = {
     id,
