@@ -2,10 +2,12 @@ import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 import { createApp } from "@/app/createApp";
 import { navigationRef } from "@/app/navigation";
+import PaymentWebView from "@/services/PaymentWebView";
 import { reloadApp } from "@/services/restartApp";
 import { secureTokenStorage } from "@/services/tokenStorage";
 import { createFakeCrashReporter } from "./fakes/fakeCrashReporter";
 import { fakeTokenStorage } from "./fakes/fakeTokenStorage";
+import PaymentIframe from "./fakes/PaymentIframe";
 import { getDevApiUrl } from "./getDevApiUrl";
 
 const isBrowser = Platform.OS === "web";
@@ -13,6 +15,7 @@ const isBrowser = Platform.OS === "web";
 const services = {
   apiUrl: getDevApiUrl(),
   crashReporter: createFakeCrashReporter(),
+  PaymentView: isBrowser ? PaymentIframe : PaymentWebView,
   restartApp: reloadApp,
   tokenStorage: isBrowser ? fakeTokenStorage : secureTokenStorage,
 };

@@ -3,6 +3,7 @@ import { authRoutes } from "./routes/auth";
 import { catalogRoutes } from "./routes/catalog";
 import { postRoutes } from "./routes/posts";
 import { profileRoutes } from "./routes/profile";
+import { purchaseRoutes } from "./routes/purchases";
 import { rewardRoutes } from "./routes/rewards";
 import { supportRoutes } from "./routes/support";
 import { voteRoutes } from "./routes/votes";
@@ -12,6 +13,7 @@ export const routes: Route[] = [
   ...catalogRoutes,
   ...postRoutes,
   ...profileRoutes,
+  ...purchaseRoutes,
   ...rewardRoutes,
   ...supportRoutes,
   ...voteRoutes,

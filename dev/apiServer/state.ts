@@ -2,6 +2,7 @@ import type {
   AuthorBlock,
   Award,
   PointsEntry,
+  Prompt,
   SupportThread,
   ViewerAward,
   Vote,
@@ -15,6 +16,7 @@ import {
 } from "./fixtures/catalog";
 import { createPosts } from "./fixtures/posts";
 import { createProfile } from "./fixtures/profile";
+import { createPurchases } from "./fixtures/purchases";
 import { createBadges } from "./fixtures/rewards";
 import { createSeason, createVoteTotals } from "./fixtures/votes";
 
@@ -28,6 +30,7 @@ export function createApiState() {
     shows: createShows(),
     performances: createPerformances(),
     halls: [createHall()],
+    purchases: createPurchases(),
     votes: [] as Vote[],
     voteTotals: createVoteTotals(),
     award: { season: createSeason() } as Award,
@@ -38,6 +41,7 @@ export function createApiState() {
     supportThreads: [] as SupportThread[],
     badges: createBadges(),
     pointsEntries: [] as PointsEntry[],
+    prompts: [] as Prompt[],
   };
 }
 

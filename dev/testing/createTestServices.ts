@@ -1,4 +1,5 @@
 import { createFakeCrashReporter } from "../fakes/fakeCrashReporter";
+import FakePaymentView from "../fakes/FakePaymentView";
 import { fakeTokenStorage } from "../fakes/fakeTokenStorage";
 
 /** The return type is inferred, so tests see what each fake records. */
@@ -6,6 +7,7 @@ export function createTestServices(apiUrl: string) {
   return {
     apiUrl,
     crashReporter: createFakeCrashReporter(),
+    PaymentView: FakePaymentView,
     restartApp: jest.fn(async () => {}),
     tokenStorage: fakeTokenStorage,
   };

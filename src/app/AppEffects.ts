@@ -1,7 +1,9 @@
 import { useDefaultProfileCity } from "@/hooks/useDefaultProfileCity";
+import { useBackgroundOrderChecks } from "@/lib/api/orders";
 
 /** Hosts the hooks that run for as long as the app is open, whichever screen is showing. */
 export default function AppEffects(): null {
   useDefaultProfileCity();
+  useBackgroundOrderChecks();
   return null;
 }

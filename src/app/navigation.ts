@@ -25,7 +25,7 @@ export type StackParamList = {
   Discussion: { showId: string };
   WishList: undefined;
   SeatMap: { performanceId: string };
-  Checkout: undefined;
+  Checkout: { holdId: string };
   Payment: { orderId: string };
   PaymentResult: { orderId: string };
   TicketDetail: { orderId: string; ticketId?: string };

@@ -1,4 +1,5 @@
 import type { CrashReporter } from "./crashReporter";
+import type { PaymentView } from "./paymentView";
 import type { RestartApp } from "./restartApp";
 import type { TokenStorage } from "./tokenStorage";
 
@@ -7,6 +8,7 @@ export type AppServices = {
   /** The server's address, without a trailing slash. */
   apiUrl: string;
   crashReporter: CrashReporter;
+  PaymentView: PaymentView;
   restartApp: RestartApp;
   tokenStorage: TokenStorage;
 };

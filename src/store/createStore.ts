@@ -8,13 +8,21 @@ import {
   type UnknownAction,
 } from "@reduxjs/toolkit";
 import type { QueryClient } from "@tanstack/react-query";
-import { storageKeys, writeJson } from "@/lib/storage/storage";
+import { getPrivateKey, storageKeys, writeJson } from "@/lib/storage/storage";
 import type { AppServices } from "@/services/appServices";
+import { PURCHASE_STORAGE_NAME, purchaseSlice } from "./purchaseSlice";
+import { seatSelectionSlice } from "./seatSelectionSlice";
 import { sessionSlice } from "./sessionSlice";
 import { settingsSlice } from "./settingsSlice";
 import { toastSlice } from "./toastSlice";
 
-const rootReducer = combineSlices(sessionSlice, settingsSlice, toastSlice);
+const rootReducer = combineSlices(
+  purchaseSlice,
+  seatSelectionSlice,
+  sessionSlice,
+  settingsSlice,
+  toastSlice,
+);
 
 type ThunkDependencies = { services: AppServices; queryClient: QueryClient };
 
@@ -33,6 +41,14 @@ export function createStore(dependencies: ThunkDependencies): AppStore {
   persistence.startListening({
     predicate: (_action, state, previousState) => state.settings !== previousState.settings,
     effect: (_action, { getState }) => writeJson(storageKeys.settings, getState().settings),
+  });
+  persistence.startListening({
+    predicate: (_action, state, previousState) => state.purchase !== previousState.purchase,
+    effect: async (_action, { getState }) => {
+      const { session, purchase } = getState();
+      if (session.userId)
+        await writeJson(getPrivateKey(session.userId, PURCHASE_STORAGE_NAME), purchase);
+    },
   });
 
   return configureStore({

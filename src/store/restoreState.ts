@@ -3,9 +3,15 @@ import { resetPrivateQueries } from "@/lib/api/queryClient";
 import { restoreQueries } from "@/lib/api/queryPersistence";
 import { getServerNow } from "@/lib/serverClock";
 import { migrateStorage } from "@/lib/storage/migrateStorage";
-import { readJson, storageKeys } from "@/lib/storage/storage";
+import { getPrivateKey, readJson, storageKeys } from "@/lib/storage/storage";
 import type { TokenStorage } from "@/services/tokenStorage";
 import type { AppThunk } from "./createStore";
+import {
+  isHoldActive,
+  PURCHASE_STORAGE_NAME,
+  restorePurchase,
+  type PurchaseState,
+} from "./purchaseSlice";
 import { setSession } from "./sessionSlice";
 import { restoreSettings, type SettingsState } from "./settingsSlice";
 
@@ -27,6 +33,18 @@ export function restoreState(): AppThunk {
     // The iOS keychain outlives an uninstall, so a token without a stored userId is ignored.
     if (userId) dispatch(setSession({ userId, token }));
     else resetPrivateQueries(queryClient);
+
+    const purchase = userId && (await readPurchase(userId));
+    if (purchase) dispatch(restorePurchase(purchase));
+  };
+}
+
+async function readPurchase(userId: string): Promise<PurchaseState | null> {
+  const purchase = await readJson<PurchaseState>(getPrivateKey(userId, PURCHASE_STORAGE_NAME));
+  if (!purchase) return null;
+  return {
+    ...purchase,
+    holds: purchase.holds.filter((hold) => isHoldActive(hold, getServerNow())),
   };
 }
 

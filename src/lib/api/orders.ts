@@ -1,0 +1,77 @@
+import {
+  useMutation,
+  useQueries,
+  useQuery,
+  type Query,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { useSession } from "@/hooks/useSession";
+import type { AppDispatch } from "@/store/createStore";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { recordOrderResult } from "@/store/purchaseSlice";
+import { getOrderQueryKey } from "./generated/@tanstack/react-query.gen";
+import { createOrder, getOrder } from "./generated/sdk.gen";
+import type { Order } from "./generated/types.gen";
+
+const RESULT_POLL_INTERVAL_MS = 3000;
+const BACKGROUND_POLL_INTERVAL_MS = 15_000;
+
+/** Tickets, profile, points, votes and seat availability. Excludes the order that is being fetched. */
+function isChangedByPayment({ meta, queryKey }: Query): boolean {
+  const operationId = (queryKey[0] as { _id?: string })._id;
+  return meta?.persistence !== "public" && operationId !== "getOrder" && operationId !== "getHall";
+}
+
+/** Every read of an order goes through here, so its result is recorded whichever poll sees it. */
+function createOrderQuery(orderId: string, dispatch: AppDispatch): UseQueryOptions<Order> {
+  const path = { id: orderId };
+  return {
+    queryKey: getOrderQueryKey({ path }),
+    staleTime: (query) => (query.state.data?.status === "paid" ? Infinity : 0),
+    async queryFn({ client, signal }) {
+      const { data: order } = await getOrder({ path, signal });
+      if (order.status !== "pending") dispatch(recordOrderResult(order));
+      if (order.status === "paid") void client.invalidateQueries({ predicate: isChangedByPayment });
+      return order;
+    },
+  };
+}
+
+/** While `isPolling`, refetches every 3 s until the order is no longer pending. */
+export function usePolledOrder(orderId: string, isPolling: boolean): UseQueryResult<Order> {
+  const dispatch = useAppDispatch();
+  const { isSignedIn } = useSession();
+  return useQuery({
+    ...createOrderQuery(orderId, dispatch),
+    enabled: isSignedIn && isPolling,
+    refetchInterval: ({ state }) =>
+      (state.data?.status ?? "pending") === "pending" ? RESULT_POLL_INTERVAL_MS : false,
+  });
+}
+
+/** The orders for which the viewer tapped Pay and that have not resolved. Available offline. */
+export function useOrdersBeingChecked(): Order[] {
+  return useAppSelector((state) => state.purchase.ordersBeingChecked);
+}
+
+/** Polls the orders being checked, on any screen, until each one resolves or expires. */
+export function useBackgroundOrderChecks(): void {
+  const dispatch = useAppDispatch();
+  const { isSignedIn } = useSession();
+  useQueries({
+    queries: useOrdersBeingChecked().map((order) => ({
+      ...createOrderQuery(order.id, dispatch),
+      enabled: isSignedIn,
+      refetchInterval: BACKGROUND_POLL_INTERVAL_MS,
+    })),
+  });
+}
+
+/** Takes a hold's id. Repeating the call returns the same pending order. */
+export function useCreateOrder(): UseMutationResult<Order, Error, string> {
+  return useMutation({
+    mutationFn: async (holdId) => (await createOrder({ body: { holdId } })).data,
+  });
+}
