@@ -182,11 +182,11 @@ CREATE TABLE `jobs` (
 );
 --> statement-breakpoint
 CREATE TABLE `devices` (
-	`id` varchar(36) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`session_id` varchar(36) character set utf8mb4 collate utf8mb4_bin NOT NULL,
 	`user_id` varchar(36) character set utf8mb4 collate utf8mb4_bin NOT NULL,
 	`platform` enum('ios','android') NOT NULL,
 	`registered_at` datetime(3) NOT NULL,
-	CONSTRAINT `devices_id` PRIMARY KEY(`id`)
+	CONSTRAINT `devices_session_id` PRIMARY KEY(`session_id`)
 );
 --> statement-breakpoint
 CREATE TABLE `notifications` (
@@ -410,6 +410,7 @@ ALTER TABLE `post_reports` ADD CONSTRAINT `post_reports_post_id_posts_id_fk` FOR
 ALTER TABLE `post_reports` ADD CONSTRAINT `post_reports_user_id_profiles_user_id_fk` FOREIGN KEY (`user_id`) REFERENCES `profiles`(`user_id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `posts` ADD CONSTRAINT `posts_show_id_shows_id_fk` FOREIGN KEY (`show_id`) REFERENCES `shows`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `posts` ADD CONSTRAINT `posts_user_id_profiles_user_id_fk` FOREIGN KEY (`user_id`) REFERENCES `profiles`(`user_id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `devices` ADD CONSTRAINT `devices_session_id_sessions_id_fk` FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `devices` ADD CONSTRAINT `devices_user_id_profiles_user_id_fk` FOREIGN KEY (`user_id`) REFERENCES `profiles`(`user_id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `notifications` ADD CONSTRAINT `notifications_user_id_profiles_user_id_fk` FOREIGN KEY (`user_id`) REFERENCES `profiles`(`user_id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `orders` ADD CONSTRAINT `orders_user_id_profiles_user_id_fk` FOREIGN KEY (`user_id`) REFERENCES `profiles`(`user_id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
