@@ -1,6 +1,9 @@
 import { index, mysqlEnum, mysqlTable, unique } from "drizzle-orm/mysql-core";
 import { idColumn, instantColumn, jsonColumn, keyColumn, localizedTextColumn } from "../columns.ts";
+import { sessions } from "./auth.ts";
 import { notificationTopics, ownerColumn } from "./profiles.ts";
+
+export const devicePlatforms = ["ios", "android"] as const;
 
 /** The screen that a tap on the notification opens. */
 export type NotificationTarget =
@@ -28,9 +31,12 @@ export const notifications = mysqlTable(
   ],
 );
 
+/** A phone's registration, which ends with its session. */
 export const devices = mysqlTable("devices", {
-  id: idColumn().primaryKey(),
+  sessionId: idColumn()
+    .primaryKey()
+    .references(() => sessions.id, { onDelete: "cascade" }),
   userId: ownerColumn(),
-  platform: mysqlEnum(["ios", "android"]).notNull(),
+  platform: mysqlEnum(devicePlatforms).notNull(),
   registeredAt: instantColumn().notNull(),
 });

@@ -1,3 +1,3 @@
-import type { Job } from "../../jobs/defineJob.ts";
+import { exportDataJob } from "./exportDataJob.ts";
 
-export const accountJobs: Job<unknown>[] = [];
+export const accountJobs = [exportDataJob];

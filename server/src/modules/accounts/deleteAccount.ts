@@ -1,0 +1,58 @@
+import { eq } from "drizzle-orm";
+import type { AppContext } from "../../context.ts";
+import { type ProfileRow, profiles } from "../../db/schema/profiles.ts";
+import { runTransaction, type Transaction } from "../../db/transaction.ts";
+import { enqueueJob } from "../../jobs/defineJob.ts";
+import { sendEmailJob } from "../../jobs/sendEmailJob.ts";
+import { erasePostsOfViewer } from "../discussions/erasePosts.ts";
+import { enqueueOrderEmail } from "../orders/emails/orderEmailJob.ts";
+import { lockOrder } from "../orders/lockOrder.ts";
+import { startRefund } from "../orders/requestRefund.ts";
+import { lockOwnProfile } from "../profiles/profiles.ts";
+import { endHoldsOfViewer } from "../seats/holds.ts";
+import { deleteVotesOfViewer } from "../votes/viewerVotes.ts";
+import { renderDeletionEmail } from "./deletionEmail.ts";
+import { listOpenOrders } from "./openOrders.ts";
+
+async function refundEligibleOrders(tx: Transaction, userId: string, now: Date): Promise<void> {
+  for (const openOrder of await listOpenOrders(tx, userId, now)) {
+    if (openOrder.refundState !== "available") continue;
+    const { order } = await lockOrder(tx, openOrder.order.id);
+    await startRefund(tx, order, { cause: "viewer", now });
+  }
+}
+
+/** Sends the tickets that stay valid, then the confirmation. */
+async function enqueueFinalEmails(tx: Transaction, profile: ProfileRow, now: Date): Promise<void> {
+  const openOrders = await listOpenOrders(tx, profile.userId, now);
+  for (const { order, validTicketCount } of openOrders) {
+    if (validTicketCount === 0) continue;
+    await enqueueOrderEmail(tx, { kind: "tickets", orderId: order.id, recipient: profile, now });
+  }
+  const refundingOrders = openOrders.filter(
+    ({ order, refundState }) => refundState === "in_progress" && order.kind === "purchase",
+  );
+  await enqueueJob(tx, sendEmailJob, {
+    payload: renderDeletionEmail(profile, refundingOrders),
+    now,
+  });
+}
+
+export async function deleteAccount(
+  { db, clock }: AppContext,
+  { userId, shouldRefundOrders }: { userId: string; shouldRefundOrders: boolean },
+): Promise<void> {
+  await runTransaction(db, async (tx) => {
+    // Payments, refunds and check-ins of this viewer's orders wait for the same lock.
+    const profile = await lockOwnProfile(tx, userId);
+    const now = clock.now();
+
+    if (shouldRefundOrders) await refundEligibleOrders(tx, userId, now);
+    await enqueueFinalEmails(tx, profile, now);
+    await endHoldsOfViewer(tx, userId, now);
+    await deleteVotesOfViewer(tx, userId);
+    await erasePostsOfViewer(tx, userId);
+    // Foreign keys delete every row with an `ownerColumn` and set `orders.userId` to null.
+    await tx.delete(profiles).where(eq(profiles.userId, userId));
+  });
+}
