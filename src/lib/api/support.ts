@@ -9,7 +9,7 @@ import {
 import { useSession } from "@/hooks/useSession";
 import {
   getSupportThreadOptions,
-  listMyOrdersOptions,
+  listOrdersOptions,
   listSupportThreadsOptions,
 } from "./generated/@tanstack/react-query.gen";
 import {
@@ -63,7 +63,7 @@ export function useSupportThread(id: string): UseQueryResult<SupportThread> {
 /** Every order of the viewer, newest first, failed and expired ones included. */
 export function useLinkableOrders(): UseQueryResult<Order[]> {
   const { isSignedIn } = useSession();
-  return useQuery({ ...listMyOrdersOptions(), enabled: isSignedIn, select: selectItems });
+  return useQuery({ ...listOrdersOptions(), enabled: isSignedIn, select: selectItems });
 }
 
 /** A write whose response is the changed thread. */

@@ -50,6 +50,14 @@ export default {
     busy: { title: "Sahna is busy right now", hint: "Try again in a few seconds." },
     other: { title: "Something went wrong", hint: "Please try again." },
   },
+  draft: {
+    send: "Send",
+    tooLong: "Shorten your message to send it.",
+    discardTitle: "Discard your message?",
+    discardMessage: "You haven't sent it yet.",
+    discard: "Discard",
+    keep: "Keep writing",
+  },
   crash: {
     title: "Something went wrong",
     message: "Restart the app to continue. Your tickets are safe.",

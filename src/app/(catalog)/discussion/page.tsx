@@ -1,13 +1,83 @@
-import type { ReactElement } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useLayoutEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { StackPageProps } from "@/app/navigation";
+import IconButton from "@/components/IconButton";
+import QueryContent from "@/components/QueryContent";
 import Screen from "@/components/Screen";
-import Text from "@/components/Text";
+import Skeleton from "@/components/Skeleton";
+import { radii, SCREEN_PADDING, spacing } from "@/constants/layout";
+import type { Post } from "@/lib/api/generated/types.gen";
+import { useDiscussion } from "@/lib/api/posts";
+import DeletePostModal from "./components/DeletePostModal";
+import PostActionsSheet from "./components/PostActionsSheet";
+import PostComposer from "./components/PostComposer";
+import PostList from "./components/PostList";
+import RulesSheet from "./components/RulesSheet";
 
-export default function DiscussionPage(): ReactElement {
-  const { t } = useTranslation();
+export default function DiscussionPage({
+  route,
+  navigation,
+}: StackPageProps<"Discussion">): ReactElement {
+  const { showId } = route.params;
+  const { t } = useTranslation("discussion");
+  const query = useDiscussion(showId);
+  const listRef = useRef<FlashListRef<Post>>(null);
+  const [selectedPost, setSelectedPost] = useState<Post | null>(null);
+  const [areRulesVisible, setAreRulesVisible] = useState(false);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <IconButton
+          icon="info"
+          accessibilityLabel={t("rules.title")}
+          onPress={() => setAreRulesVisible(true)}
+        />
+      ),
+    });
+  }, [navigation, t]);
+
+  const composer = (
+    <PostComposer showId={showId} onPosted={() => listRef.current?.scrollToOffset({ offset: 0 })} />
+  );
+
   return (
-    <Screen>
-      <Text variant="title">{t("screens.Discussion")}</Text>
+    <Screen isScrollable={false} footer={composer}>
+      <QueryContent query={query} skeleton={<DiscussionSkeleton />}>
+        {(discussion) => (
+          <PostList
+            ref={listRef}
+            showId={showId}
+            discussion={discussion}
+            query={query}
+            onSelectPost={setSelectedPost}
+          />
+        )}
+      </QueryContent>
+      <DeletePostModal
+        post={selectedPost?.isOwn ? selectedPost : null}
+        onClose={() => setSelectedPost(null)}
+      />
+      <PostActionsSheet
+        post={selectedPost?.isOwn ? null : selectedPost}
+        onClose={() => setSelectedPost(null)}
+      />
+      <RulesSheet isVisible={areRulesVisible} onClose={() => setAreRulesVisible(false)} />
     </Screen>
   );
 }
+
+function DiscussionSkeleton(): ReactElement {
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton width="60%" height={56} radius={radii.md} />
+      <Skeleton height={104} radius={radii.lg} />
+      <Skeleton height={128} radius={radii.lg} />
+      <Skeleton height={104} radius={radii.lg} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { gap: spacing.sm, padding: SCREEN_PADDING } });
