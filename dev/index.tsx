@@ -3,9 +3,15 @@ import { Platform } from "react-native";
 import { createApp } from "@/app/createApp";
 import { navigationRef } from "@/app/navigation";
 import PaymentWebView from "@/services/PaymentWebView";
+import { systemCalendar } from "@/services/calendar";
+import { createSystemDisplay } from "@/services/display";
 import { reloadApp } from "@/services/restartApp";
+import { systemSharing } from "@/services/sharing";
 import { secureTokenStorage } from "@/services/tokenStorage";
+import { createFakeCalendar } from "./fakes/fakeCalendar";
 import { createFakeCrashReporter } from "./fakes/fakeCrashReporter";
+import { createFakeDisplay } from "./fakes/fakeDisplay";
+import { createFakeSharing, fetchAssetAsBase64 } from "./fakes/fakeSharing";
 import { fakeTokenStorage } from "./fakes/fakeTokenStorage";
 import PaymentIframe from "./fakes/PaymentIframe";
 import { getDevApiUrl } from "./getDevApiUrl";
@@ -14,9 +20,12 @@ const isBrowser = Platform.OS === "web";
 
 const services = {
   apiUrl: getDevApiUrl(),
+  calendar: isBrowser ? createFakeCalendar() : systemCalendar,
   crashReporter: createFakeCrashReporter(),
+  display: isBrowser ? createFakeDisplay() : createSystemDisplay(),
   PaymentView: isBrowser ? PaymentIframe : PaymentWebView,
   restartApp: reloadApp,
+  sharing: isBrowser ? createFakeSharing(fetchAssetAsBase64) : systemSharing,
   tokenStorage: isBrowser ? fakeTokenStorage : secureTokenStorage,
 };
 

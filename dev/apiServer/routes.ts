@@ -6,6 +6,7 @@ import { profileRoutes } from "./routes/profile";
 import { purchaseRoutes } from "./routes/purchases";
 import { rewardRoutes } from "./routes/rewards";
 import { supportRoutes } from "./routes/support";
+import { ticketRoutes } from "./routes/tickets";
 import { voteRoutes } from "./routes/votes";
 
 export const routes: Route[] = [
@@ -16,5 +17,6 @@ export const routes: Route[] = [
   ...purchaseRoutes,
   ...rewardRoutes,
   ...supportRoutes,
+  ...ticketRoutes,
   ...voteRoutes,
 ];

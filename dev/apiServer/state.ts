@@ -4,6 +4,7 @@ import type {
   PointsEntry,
   Prompt,
   SupportThread,
+  Ticket,
   ViewerAward,
   Vote,
 } from "@/lib/api/generated/types.gen";
@@ -31,6 +32,7 @@ export function createApiState() {
     performances: createPerformances(),
     halls: [createHall()],
     purchases: createPurchases(),
+    tickets: [] as Ticket[],
     votes: [] as Vote[],
     voteTotals: createVoteTotals(),
     award: { season: createSeason() } as Award,

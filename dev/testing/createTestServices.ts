@@ -1,4 +1,7 @@
+import { createFakeCalendar } from "../fakes/fakeCalendar";
 import { createFakeCrashReporter } from "../fakes/fakeCrashReporter";
+import { createFakeDisplay } from "../fakes/fakeDisplay";
+import { createFakeSharing } from "../fakes/fakeSharing";
 import FakePaymentView from "../fakes/FakePaymentView";
 import { fakeTokenStorage } from "../fakes/fakeTokenStorage";
 
@@ -6,9 +9,12 @@ import { fakeTokenStorage } from "../fakes/fakeTokenStorage";
 export function createTestServices(apiUrl: string) {
   return {
     apiUrl,
+    calendar: createFakeCalendar(),
     crashReporter: createFakeCrashReporter(),
+    display: createFakeDisplay(),
     PaymentView: FakePaymentView,
     restartApp: jest.fn(async () => {}),
+    sharing: createFakeSharing(),
     tokenStorage: fakeTokenStorage,
   };
 }

@@ -14,6 +14,7 @@ import { PURCHASE_STORAGE_NAME, purchaseSlice } from "./purchaseSlice";
 import { seatSelectionSlice } from "./seatSelectionSlice";
 import { sessionSlice } from "./sessionSlice";
 import { settingsSlice } from "./settingsSlice";
+import { TICKETS_STORAGE_NAME, ticketsSlice } from "./ticketsSlice";
 import { toastSlice } from "./toastSlice";
 
 const rootReducer = combineSlices(
@@ -21,6 +22,7 @@ const rootReducer = combineSlices(
   seatSelectionSlice,
   sessionSlice,
   settingsSlice,
+  ticketsSlice,
   toastSlice,
 );
 
@@ -48,6 +50,14 @@ export function createStore(dependencies: ThunkDependencies): AppStore {
       const { session, purchase } = getState();
       if (session.userId)
         await writeJson(getPrivateKey(session.userId, PURCHASE_STORAGE_NAME), purchase);
+    },
+  });
+  persistence.startListening({
+    predicate: (_action, state, previousState) => state.tickets !== previousState.tickets,
+    effect: async (_action, { getState }) => {
+      const { session, tickets } = getState();
+      if (session.userId)
+        await writeJson(getPrivateKey(session.userId, TICKETS_STORAGE_NAME), tickets);
     },
   });
 

@@ -14,6 +14,7 @@ import {
 } from "./purchaseSlice";
 import { setSession } from "./sessionSlice";
 import { restoreSettings, type SettingsState } from "./settingsSlice";
+import { setTickets, TICKETS_STORAGE_NAME, type TicketsState } from "./ticketsSlice";
 
 /** Loads the settings, session and query cache from disk. Never rejects and sends no request. */
 export function restoreState(): AppThunk {
@@ -29,6 +30,10 @@ export function restoreState(): AppThunk {
     ]);
 
     if (settings) dispatch(restoreSettings(settings));
+
+    const tickets =
+      userId && (await readJson<TicketsState>(getPrivateKey(userId, TICKETS_STORAGE_NAME)));
+    if (tickets) dispatch(setTickets(tickets));
 
     // The iOS keychain outlives an uninstall, so a token without a stored userId is ignored.
     if (userId) dispatch(setSession({ userId, token }));
