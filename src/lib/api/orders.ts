@@ -11,6 +11,7 @@ import { useSession } from "@/hooks/useSession";
 import type { AppDispatch } from "@/store/createStore";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { recordOrderResult } from "@/store/purchaseSlice";
+import { getErrorStatus } from "./errors";
 import { getOrderQueryKey } from "./generated/@tanstack/react-query.gen";
 import { createOrder, getOrder } from "./generated/sdk.gen";
 import type { Order } from "./generated/types.gen";
@@ -74,4 +75,10 @@ export function useCreateOrder(): UseMutationResult<Order, Error, string> {
   return useMutation({
     mutationFn: async (holdId) => (await createOrder({ body: { holdId } })).data,
   });
+}
+
+/** Whether `useCreateOrder` failed for good: the hold ended, sales closed or the show was withdrawn. */
+export function isHoldUnusable(error: Error | null): boolean {
+  const status = getErrorStatus(error);
+  return status === 404 || status === 409;
 }

@@ -24,10 +24,9 @@ const HALL_STALE_TIME_MS = 5 * 60_000;
 /** Runs hold requests in order: a late release would end the hold that Continue just got back. */
 const HOLD_MUTATION_SCOPE = { id: "holds" };
 
-export function useHall(hallId: string | undefined): UseQueryResult<Hall> {
+export function useHall(hallId: string): UseQueryResult<Hall> {
   return useQuery({
-    ...getHallOptions({ path: { id: hallId ?? "" } }),
-    enabled: hallId !== undefined,
+    ...getHallOptions({ path: { id: hallId } }),
     staleTime: HALL_STALE_TIME_MS,
   });
 }

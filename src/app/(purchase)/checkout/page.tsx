@@ -1,13 +1,102 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { StackPageProps } from "@/app/navigation";
+import Banner from "@/components/Banner";
+import Button from "@/components/Button";
+import EmptyState from "@/components/EmptyState";
+import OfflineBanner from "@/components/OfflineBanner";
 import Screen from "@/components/Screen";
-import Text from "@/components/Text";
+import Skeleton from "@/components/Skeleton";
+import StepIndicator from "@/components/StepIndicator";
+import StickyAction from "@/components/StickyAction";
+import { radii } from "@/constants/layout";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { useRequireSignIn } from "@/hooks/useRequireSignIn";
+import { getErrorMessage } from "@/lib/api/errors";
+import { isHoldUnusable, useCreateOrder } from "@/lib/api/orders";
+import { formatKzt } from "@/lib/formatNumber";
+import { useAppSelector } from "@/store/hooks";
+import HoldBanner from "../components/HoldBanner";
+import OrderSummary from "../components/OrderSummary";
+import { useHoldSecondsLeft } from "../useHoldSecondsLeft";
+import { useReleaseHoldOnLeave } from "../useReleaseHoldOnLeave";
+import { useStartPayment } from "../useStartPayment";
+import PurchaseTerms from "./components/PurchaseTerms";
 
-export default function CheckoutPage(): ReactElement {
-  const { t } = useTranslation();
+const SKELETON_HEIGHTS = [118, 180, 126];
+
+export default function CheckoutPage({
+  route,
+  navigation,
+}: StackPageProps<"Checkout">): ReactElement {
+  const { holdId } = route.params;
+  const { t } = useTranslation(["checkout", "common"]);
+  const isOnline = useIsOnline();
+  const requireSignIn = useRequireSignIn();
+  const hold = useAppSelector((state) => state.purchase.holds.find(({ id }) => id === holdId));
+  const secondsLeft = useHoldSecondsLeft(hold);
+  const { mutate: createOrder, data: order, error: orderError } = useCreateOrder();
+  const payment = useStartPayment();
+  const error = payment.error ?? orderError;
+  const canPay = secondsLeft > 0 && !isHoldUnusable(error);
+
+  useEffect(() => createOrder(holdId), [createOrder, holdId]);
+  useReleaseHoldOnLeave(holdId);
+
+  function renderAction(): ReactElement {
+    if (!canPay) return <Button label={t("chooseAgain")} onPress={navigation.goBack} />;
+    if (orderError) {
+      return (
+        <Button
+          label={t("common:retry")}
+          isDisabled={!isOnline}
+          onPress={() => requireSignIn(() => createOrder(holdId))}
+        />
+      );
+    }
+    return (
+      <Button
+        icon="lock"
+        label={t("pay", { total: formatKzt(order?.totalKzt ?? hold?.totalKzt ?? 0) })}
+        isBusy={!order || payment.isPending}
+        isDisabled={!isOnline}
+        onPress={() => requireSignIn(() => payment.startPayment(holdId))}
+      />
+    );
+  }
+
   return (
-    <Screen>
-      <Text variant="title">{t("screens.Checkout")}</Text>
+    <Screen
+      footer={
+        <StickyAction>
+          {canPay && payment.error && isOnline && (
+            <Banner tone="error" message={getErrorMessage(payment.error)} />
+          )}
+          {renderAction()}
+        </StickyAction>
+      }
+    >
+      <StepIndicator currentStep="review" />
+      <OfflineBanner />
+      {isHoldUnusable(error) ? (
+        <Banner tone="error" message={getErrorMessage(error)} />
+      ) : (
+        <HoldBanner secondsLeft={secondsLeft} />
+      )}
+      {order && <OrderSummary order={order} />}
+      {order && <PurchaseTerms refundDeadline={order.performance.refundDeadline} />}
+      {orderError && canPay && (
+        <EmptyState
+          icon="credit-card"
+          title={t("orderFailed")}
+          message={getErrorMessage(orderError)}
+        />
+      )}
+      {!order &&
+        !orderError &&
+        SKELETON_HEIGHTS.map((height) => (
+          <Skeleton key={height} height={height} radius={radii.lg} />
+        ))}
     </Screen>
   );
 }

@@ -1,13 +1,46 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { StackPageProps } from "@/app/navigation";
+import EmptyState from "@/components/EmptyState";
 import Screen from "@/components/Screen";
-import Text from "@/components/Text";
+import SignedOutState from "@/components/SignedOutState";
+import { useSession } from "@/hooks/useSession";
+import PaidResult from "./components/PaidResult";
+import UnpaidResult from "./components/UnpaidResult";
+import { usePaymentPoll } from "./usePaymentPoll";
 
-export default function PaymentResultPage(): ReactElement {
-  const { t } = useTranslation();
+export default function PaymentResultPage({
+  route,
+  navigation,
+}: StackPageProps<"PaymentResult">): ReactElement {
+  const { orderId } = route.params;
+  const { t } = useTranslation(["checkout", "common"]);
+  const { isSignedIn } = useSession();
+  const { order, outcome, isNotFound, restartPoll } = usePaymentPoll(orderId);
+
+  if (order && outcome === "paid") return <PaidResult order={order} />;
+
+  if (!isSignedIn) {
+    return (
+      <Screen>
+        <SignedOutState title={t("signedOut.title")} message={t("signedOut.message")} />
+      </Screen>
+    );
+  }
+
+  if (isNotFound) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="search"
+          title={t("notFound")}
+          action={{ label: t("common:back"), onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+
   return (
-    <Screen>
-      <Text variant="title">{t("screens.PaymentResult")}</Text>
-    </Screen>
+    <UnpaidResult orderId={orderId} order={order} outcome={outcome} onRestartPoll={restartPoll} />
   );
 }

@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+import { useWindowDimensions, View } from "react-native";
+import Text from "@/components/Text";
+
+/** The back and list buttons, with their margins. */
+const HEADER_BUTTONS_WIDTH = 128;
+const MAX_FONT_SCALE = 1.15;
+
+type Props = { title: string; subtitle: string };
+
+export default function HeaderTitle({ title, subtitle }: Props): ReactElement {
+  const { width } = useWindowDimensions();
+  const textProps = {
+    align: "center",
+    numberOfLines: 1,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+  } as const;
+
+  return (
+    <View accessible role="heading" style={{ maxWidth: width - HEADER_BUTTONS_WIDTH }}>
+      <Text variant="button" {...textProps}>
+        {title}
+      </Text>
+      <Text variant="caption" color="textSecondary" {...textProps}>
+        {subtitle}
+      </Text>
+    </View>
+  );
+}

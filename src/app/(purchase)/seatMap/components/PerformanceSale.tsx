@@ -1,0 +1,82 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useLayoutEffect, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import EmptyState from "@/components/EmptyState";
+import type { IconName } from "@/components/Icon";
+import OfflineBanner from "@/components/OfflineBanner";
+import QueryContent from "@/components/QueryContent";
+import Screen from "@/components/Screen";
+import { useLanguage } from "@/hooks/useLanguage";
+import { useNow } from "@/hooks/useNow";
+import { useShow } from "@/lib/api/catalog";
+import { combineQueries } from "@/lib/api/combineQueries";
+import type { Performance } from "@/lib/api/generated/types.gen";
+import { useHall, useSeatStates } from "@/lib/api/seats";
+import { formatVenueDate } from "@/lib/formatDate";
+import { getSalesState, type SalesState } from "@/lib/performances";
+import HeaderTitle from "./HeaderTitle";
+import SeatMapSkeleton from "./SeatMapSkeleton";
+import SeatPicker from "./SeatPicker";
+
+const SALES_STATE_INTERVAL_MS = 5000;
+
+const stateIcons: Record<Exclude<SalesState, "onSale"> | "closed", IconName> = {
+  notOpen: "clock",
+  closed: "lock",
+  cancelled: "slash",
+  soldOut: "users",
+};
+
+type Props = { performance: Performance };
+
+/** The seat picker while tickets are on sale, else the reason why they are not. */
+export default function PerformanceSale({ performance }: Props): ReactElement {
+  const { t } = useTranslation("seatMap");
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const now = useNow(SALES_STATE_INTERVAL_MS);
+  const hasStarted = performance.status !== "cancelled" && now >= Date.parse(performance.startsAt);
+  const salesState = hasStarted ? "closed" : getSalesState(performance, now);
+  const title = useShow(performance.showId).data?.title;
+  const subtitle = `${formatVenueDate(performance.startsAt, language)} · ${performance.hallName}`;
+  const hall = useHall(performance.hallId);
+  const seatStates = useSeatStates(performance.id, isFocused && salesState === "onSale");
+
+  useLayoutEffect(() => {
+    if (title)
+      navigation.setOptions({
+        headerTitle: () => <HeaderTitle title={title} subtitle={subtitle} />,
+      });
+  }, [navigation, title, subtitle]);
+
+  if (salesState !== "onSale") {
+    const date = formatVenueDate(performance.salesOpenAt, language);
+    return (
+      <Screen>
+        <EmptyState
+          icon={stateIcons[salesState]}
+          title={t(`sale.${salesState}.title`)}
+          message={t(`sale.${salesState}.message`, { date })}
+          action={{
+            label: t("sale.otherDates"),
+            onPress: () =>
+              navigation.navigate("Show", { showId: performance.showId }, { pop: true }),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <QueryContent query={combineQueries({ hall, seatStates })} skeleton={<SeatMapSkeleton />}>
+      {(data) => (
+        <SeatPicker
+          {...data}
+          performance={performance}
+          banner={<OfflineBanner query={seatStates} />}
+        />
+      )}
+    </QueryContent>
+  );
+}

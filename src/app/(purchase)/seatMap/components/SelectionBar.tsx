@@ -1,0 +1,88 @@
+import { useRef, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import Banner from "@/components/Banner";
+import Button from "@/components/Button";
+import Chip from "@/components/Chip";
+import StickyAction from "@/components/StickyAction";
+import Text from "@/components/Text";
+import { MIN_TOUCH_SIZE, spacing } from "@/constants/layout";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { formatCountdown } from "@/lib/formatDate";
+import { formatKzt } from "@/lib/formatNumber";
+import { MAX_SEATS_PER_ORDER, type SeatOffer } from "@/lib/seats/seatOffer";
+import type { HoldRequest } from "../useHoldRequest";
+import type { SeatSelection } from "../useSeatSelection";
+
+type Props = { selection: SeatSelection; offer: SeatOffer; holdRequest: HoldRequest };
+
+export default function SelectionBar({ selection, offer, holdRequest }: Props): ReactElement {
+  const { t } = useTranslation("seatMap");
+  const isOnline = useIsOnline();
+  const chipsRef = useRef<ScrollView>(null);
+  const { seats, toggleSeat } = selection;
+  const { errorMessage, waitSeconds } = holdRequest;
+  const totalKzt = seats.reduce((sum, seat) => sum + offer.getPrice(seat), 0);
+
+  return (
+    <StickyAction>
+      {errorMessage && isOnline && (
+        <Banner
+          tone="error"
+          message={errorMessage}
+          value={waitSeconds > 0 ? formatCountdown(waitSeconds) : undefined}
+        />
+      )}
+      <View style={styles.selection}>
+        {seats.length === 0 ? (
+          <Text color="textSecondary" style={styles.hint}>
+            {t("hint", { max: MAX_SEATS_PER_ORDER })}
+          </Text>
+        ) : (
+          <>
+            <ScrollView
+              ref={chipsRef}
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              contentContainerStyle={styles.chips}
+              onContentSizeChange={() => chipsRef.current?.scrollToEnd()}
+            >
+              {seats.map((seat) => (
+                <Chip
+                  key={seat.seatId}
+                  label={t("seatShort", seat)}
+                  accessibilityLabel={t("removeSeat", { seat: t("seat", seat) })}
+                  trailingIcon="x"
+                  onPress={() => toggleSeat(seat)}
+                />
+              ))}
+            </ScrollView>
+            <Text variant="caption" color="textSecondary" style={styles.count}>
+              {t("selectedCount", { selected: seats.length, max: MAX_SEATS_PER_ORDER })}
+            </Text>
+          </>
+        )}
+      </View>
+      <Button
+        label={seats.length > 0 ? `${t("continue")} · ${formatKzt(totalKzt)}` : t("continue")}
+        isDisabled={seats.length === 0 || !isOnline || waitSeconds > 0}
+        isBusy={holdRequest.isPending}
+        onPress={() => holdRequest.submit(selection)}
+      />
+    </StickyAction>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The height is the same with and without chips, so the map does not move under the finger.
+  selection: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    marginTop: -spacing.xs,
+  },
+  hint: { flex: 1, textAlign: "center" },
+  chips: { gap: spacing.sm },
+  count: { flexShrink: 0 },
+});

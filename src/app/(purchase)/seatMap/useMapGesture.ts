@@ -1,0 +1,108 @@
+import { Gesture, type SimultaneousGesture } from "react-native-gesture-handler";
+import { useSharedValue, withDecay } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import type { Point, Size } from "@/lib/seats/hallLayout";
+import {
+  createCamera,
+  createCenteredCamera,
+  createFitCamera,
+  getOffsetRange,
+  MIN_SELECTABLE_SCALE,
+  TAP_ZOOM_SCALE,
+  toHallPoint,
+} from "./camera";
+import type { CameraControl } from "./useCamera";
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
+const MAX_TAP_MOVEMENT = 12;
+const PAN_DECELERATION = 0.992;
+
+type Options = {
+  hall: Size;
+  viewport: Size;
+  control: CameraControl;
+  /** Called on the JavaScript thread, in hall units. */
+  onTapHall: (point: Point) => void;
+};
+
+/** Pinch, pan, tap and double tap, all handled on the UI thread. */
+export function useMapGesture({
+  hall,
+  viewport,
+  control,
+  onTapHall,
+}: Options): SimultaneousGesture {
+  const { x, y, scale, getCamera, setCamera, animateCamera, reportRest } = control;
+  const previousTap = useSharedValue({ x: 0, y: 0, time: 0, didZoomIn: false });
+
+  function moveCamera(from: Point, to: Point, nextScale: number): void {
+    "worklet";
+    const hallPoint = toHallPoint(getCamera(), from);
+    setCamera(createCamera(hall, viewport, { hallPoint, viewportPoint: to, scale: nextScale }));
+  }
+
+  // A separate double-tap recognizer would delay every selection by its interval.
+  function handleTap(point: Point): void {
+    "worklet";
+    const previous = previousTap.get();
+    const time = Date.now();
+    const isDoubleTap =
+      time - previous.time < DOUBLE_TAP_INTERVAL_MS &&
+      Math.hypot(point.x - previous.x, point.y - previous.y) < MAX_TAP_MOVEMENT;
+    if (isDoubleTap && previous.didZoomIn) return;
+
+    const hallPoint = toHallPoint(getCamera(), point);
+    const didZoomIn = scale.get() < MIN_SELECTABLE_SCALE;
+    previousTap.set({ ...point, time, didZoomIn });
+    if (didZoomIn)
+      return animateCamera(createCenteredCamera(hall, viewport, hallPoint, TAP_ZOOM_SCALE));
+
+    // The second tap of a double tap toggles the seat back.
+    scheduleOnRN(onTapHall, hallPoint);
+    if (isDoubleTap) animateCamera(createFitCamera(hall, viewport));
+  }
+
+  const pinch = Gesture.Pinch()
+    .withTestId("seat-map-pinch")
+    .onChange(({ focalX, focalY, scaleChange }) => {
+      const focalPoint = { x: focalX, y: focalY };
+      moveCamera(focalPoint, focalPoint, scale.get() * scaleChange);
+    })
+    .onEnd(() => reportRest());
+
+  const pan = Gesture.Pan()
+    .averageTouches(true)
+    .minDistance(MAX_TAP_MOVEMENT)
+    .onChange(({ changeX, changeY }) =>
+      moveCamera({ x: 0, y: 0 }, { x: changeX, y: changeY }, scale.get()),
+    )
+    .onEnd(({ velocityX, velocityY }) => {
+      const clampX = getOffsetRange(hall.width * scale.get(), viewport.width);
+      const clampY = getOffsetRange(hall.height * scale.get(), viewport.height);
+      const handleDecayEnd = (isFinished?: boolean): void => {
+        "worklet";
+        if (isFinished) reportRest();
+      };
+      x.set(
+        withDecay(
+          { velocity: velocityX, clamp: clampX, deceleration: PAN_DECELERATION },
+          handleDecayEnd,
+        ),
+      );
+      y.set(
+        withDecay(
+          { velocity: velocityY, clamp: clampY, deceleration: PAN_DECELERATION },
+          handleDecayEnd,
+        ),
+      );
+    });
+
+  const tap = Gesture.Tap()
+    .withTestId("seat-map-tap")
+    .maxDistance(MAX_TAP_MOVEMENT)
+    .onEnd((event, isSuccessful) => {
+      if (isSuccessful) handleTap({ x: event.x, y: event.y });
+    });
+
+  return Gesture.Simultaneous(pinch, pan, tap);
+}
