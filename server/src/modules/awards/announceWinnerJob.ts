@@ -10,7 +10,7 @@ export const RECIPIENT_BATCH_SIZE = 500;
 
 const titleTemplates: Translations<(showTitle: string) => string> = {
   kk: (showTitle) => `«${showTitle}» Көрермен жүлдесін алды`,
-  ru: (showTitle) => `Приз зрителей получает «${showTitle}»`,
+  ru: (showTitle) => `Премию зрителей получает «${showTitle}»`,
   en: (showTitle) => `${showTitle} wins the Audience Award`,
 };
 
