@@ -1,6 +1,7 @@
 import type {
   ListMyBadgesResponse,
   ListMyPointsEntriesResponse,
+  ListPromptsResponse,
 } from "@/lib/api/generated/types.gen";
 import { defineViewerRoute } from "../route";
 
@@ -11,4 +12,11 @@ export const rewardRoutes = [
   defineViewerRoute<ListMyPointsEntriesResponse>("GET /me/points", (_request, state) => ({
     body: { items: state.pointsEntries },
   })),
+  defineViewerRoute<ListPromptsResponse>("GET /me/prompts", (_request, state) => ({
+    body: { items: state.prompts },
+  })),
+  defineViewerRoute("POST /me/prompts/:id/dismiss", ({ params }, state) => {
+    state.prompts = state.prompts.filter(({ id }) => id !== params.id);
+    return {};
+  }),
 ];

@@ -1,1 +1,40 @@
-export default {};
+export default {
+  title: "Audience Award",
+  eyebrow: "Chosen by viewers",
+  status: {
+    daysLeft_one: "{{count}} day left to vote",
+    daysLeft_other: "{{count}} days left to vote",
+    lastDay: "Less than a day left to vote",
+    awaitingResults: "Results coming soon",
+    closed: "Final results",
+  },
+  winner: "Winner of the season",
+  leaderInCity: "Leading in {{city}}",
+  leaderOverall: "Leading in all cities",
+  favouriteInCity: "The season's favourite in {{city}}",
+  noSeason: {
+    title: "The season hasn't started yet",
+    message: "Vote now: your votes will count when it does.",
+  },
+  noLeader: {
+    title: "No votes yet",
+    titleInCity: "No votes in {{city}} yet",
+    message: "Tap Want on a show to make it the leader.",
+  },
+  finalists: "Finalists",
+  finalistLabel: "Finalist: {{title}}",
+  finalistsPending: "Finalists will be announced later in the season.",
+  rankings: {
+    shows: "Shows",
+    cities: "Cities",
+    yourCity: "{{city}} · your city",
+    rowLabel: "{{rank}}. {{name}}, score {{score}}",
+    showMore: "Show more",
+    empty: "The ranking starts with the first vote.",
+  },
+  wishListHint: "Ask for a show to come to your city",
+  weights: {
+    title: "How votes count",
+    note: "You have one vote for each show. The finalist with the highest score wins.",
+  },
+};

@@ -1,1 +1,62 @@
-export default {};
+export default {
+  pointsUnit_one: "point",
+  pointsUnit_other: "points",
+  history: "History",
+  unreadNotifications_one: "Notifications, {{count}} unread",
+  unreadNotifications_other: "Notifications, {{count}} unread",
+  unreadReplies_one: "{{count}} reply",
+  unreadReplies_other: "{{count}} replies",
+  badges: {
+    title: "Badges",
+    earned: "Earned",
+    first_ticket: {
+      title: "First ticket",
+      rule: "Buy a ticket to any show.",
+      progress: "Not yet",
+    },
+    globetrotter: {
+      title: "Globetrotter",
+      rule: "Buy tickets in 3 different cities.",
+      progress: "{{progress}} of {{goal}} cities",
+    },
+    critic: {
+      title: "Critic",
+      rule: "Write 10 posts in show discussions.",
+      progress: "{{progress}} of {{goal}} posts",
+    },
+  },
+  prompt: {
+    question: "How was {{title}}?",
+    voteRaised: "Your vote now counts ×3.",
+    voteMissing: "Vote for it and your vote counts ×3.",
+    review: "Share your impression",
+    dismiss: "Dismiss the question about {{title}}",
+  },
+  awards: { title: "Awards", description: "{{season}} · You voted for the winner" },
+  guest: {
+    title: "Your festival, in one place",
+    expiredTitle: "Sign in again to open your cabinet",
+    tickets: { title: "Tickets", message: "Always at hand, even without internet." },
+    votes: { title: "Votes", message: "Choose the winner and bring shows to your city." },
+    points: { title: "Points and badges", message: "Earn them for votes, tickets and visits." },
+  },
+  points: {
+    rulesTitle: "How to earn points",
+    rules: {
+      vote: "Vote for a show",
+      first_post: "Write your first post",
+      ticket: "Buy a ticket",
+      attendance: "Attend a performance",
+    },
+    reasons: {
+      vote: "Vote",
+      ticket: "Ticket purchase",
+      ticket_refund: "Ticket refund",
+      attendance: "Attendance",
+      first_post: "First post",
+    },
+    emptyTitle: "No points yet",
+    emptyMessage: "Tap Want on any show to earn your first five.",
+    signedOutTitle: "Sign in to see your points",
+  },
+};

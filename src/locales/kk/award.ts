@@ -1,1 +1,40 @@
-export default {};
+export default {
+  title: "Көрермен жүлдесі",
+  eyebrow: "Көрермен таңдайды",
+  status: {
+    daysLeft_one: "{{count}} күн қалды",
+    daysLeft_other: "{{count}} күн қалды",
+    lastDay: "Бір тәуліктен аз қалды",
+    awaitingResults: "Қорытынды жақында",
+    closed: "Қорытынды",
+  },
+  winner: "Маусым жеңімпазы",
+  leaderInCity: "{{city}} қаласында көш бастап тұр",
+  leaderOverall: "Барлық қала бойынша көш бастап тұр",
+  favouriteInCity: "{{city}} қаласының таңдауы",
+  noSeason: {
+    title: "Маусым әлі басталған жоқ",
+    message: "Қазірден дауыс беріңіз: барлық дауыс есепке алынады.",
+  },
+  noLeader: {
+    title: "Әзірге дауыс жоқ",
+    titleInCity: "{{city}} қаласында әзірге дауыс жоқ",
+    message: "Спектакльде «Қалаймын» дегенді бассаңыз, ол көш бастайды.",
+  },
+  finalists: "Финалистер",
+  finalistLabel: "Финалист: {{title}}",
+  finalistsPending: "Финалистер кейінірек жарияланады.",
+  rankings: {
+    shows: "Спектакльдер",
+    cities: "Қалалар",
+    yourCity: "{{city}} · сіздің қалаңыз",
+    rowLabel: "{{rank}}. {{name}}, рейтингі {{score}}",
+    showMore: "Тағы көрсету",
+    empty: "Рейтинг алғашқы дауыстан басталады.",
+  },
+  wishListHint: "Спектакльді қалаңызға шақырыңыз",
+  weights: {
+    title: "Дауыс қалай есептеледі",
+    note: "Әр спектакльге бір дауыс бере аласыз. Ең көп жинаған финалист жеңеді.",
+  },
+};

@@ -1,1 +1,65 @@
-export default {};
+export default {
+  pointsUnit_one: "ұпай",
+  pointsUnit_other: "ұпай",
+  history: "Тарих",
+  unreadNotifications_one: "Хабарландырулар, {{count}} оқылмаған",
+  unreadNotifications_other: "Хабарландырулар, {{count}} оқылмаған",
+  unreadReplies_one: "{{count}} жауап",
+  unreadReplies_other: "{{count}} жауап",
+  badges: {
+    title: "Белгілер",
+    earned: "Алынды",
+    first_ticket: {
+      title: "Алғашқы билет",
+      rule: "Кез келген спектакльге билет алыңыз.",
+      progress: "Әлі жоқ",
+    },
+    globetrotter: {
+      title: "Саяхатшы",
+      rule: "3 түрлі қалада билет алыңыз.",
+      progress: "{{progress}}/{{goal}} қала",
+    },
+    critic: {
+      title: "Сыншы",
+      rule: "Спектакль талқылауларында 10 пікір жазыңыз.",
+      progress: "{{progress}}/{{goal}} пікір",
+    },
+  },
+  prompt: {
+    question: "«{{title}}» ұнады ма?",
+    voteRaised: "Дауысыңыздың салмағы енді ×3.",
+    voteMissing: "Дауыс берсеңіз, салмағы ×3 болады.",
+    review: "Әсеріңізбен бөлісу",
+    dismiss: "«{{title}}» туралы сұрақты жасыру",
+  },
+  awards: { title: "Марапаттар", description: "{{season}} · Сіз жеңімпазға дауыс бердіңіз" },
+  guest: {
+    title: "Сіздің фестиваліңіз — бір жерде",
+    expiredTitle: "Кабинетті ашу үшін қайта кіріңіз",
+    tickets: { title: "Билеттер", message: "Интернетсіз де әрдайым қолыңызда." },
+    votes: { title: "Дауыстар", message: "Жеңімпазды таңдап, спектакльді қалаңызға шақырыңыз." },
+    points: {
+      title: "Ұпайлар мен белгілер",
+      message: "Дауыс, билет және келгеніңіз үшін беріледі.",
+    },
+  },
+  points: {
+    rulesTitle: "Ұпайды қалай жинайды",
+    rules: {
+      vote: "Спектакльге дауыс беру",
+      first_post: "Алғашқы пікірді жазу",
+      ticket: "Билет сатып алу",
+      attendance: "Көрсетілімге келу",
+    },
+    reasons: {
+      vote: "Дауыс",
+      ticket: "Билет сатып алу",
+      ticket_refund: "Билетті қайтару",
+      attendance: "Көрсетілімге келу",
+      first_post: "Алғашқы пікір",
+    },
+    emptyTitle: "Әзірге ұпай жоқ",
+    emptyMessage: "Кез келген спектакльде «Қалаймын» дегенді басып, алғашқы бес ұпайды алыңыз.",
+    signedOutTitle: "Ұпайларыңызды көру үшін кіріңіз",
+  },
+};

@@ -1,1 +1,42 @@
-export default {};
+export default {
+  title: "Премия зрителей",
+  eyebrow: "Выбирают зрители",
+  status: {
+    daysLeft_one: "Остался {{count}} день",
+    daysLeft_few: "Осталось {{count}} дня",
+    daysLeft_many: "Осталось {{count}} дней",
+    daysLeft_other: "Осталось {{count}} дня",
+    lastDay: "Осталось меньше суток",
+    awaitingResults: "Скоро итоги",
+    closed: "Итоги",
+  },
+  winner: "Победитель сезона",
+  leaderInCity: "Лидер · {{city}}",
+  leaderOverall: "Лидер по всем городам",
+  favouriteInCity: "Фаворит сезона · {{city}}",
+  noSeason: {
+    title: "Сезон ещё не начался",
+    message: "Голосуйте уже сейчас: все голоса будут учтены.",
+  },
+  noLeader: {
+    title: "Голосов пока нет",
+    titleInCity: "{{city}}: голосов пока нет",
+    message: "Нажмите «Хочу» у спектакля, и он станет лидером.",
+  },
+  finalists: "Финалисты",
+  finalistLabel: "Финалист: {{title}}",
+  finalistsPending: "Финалистов объявят позже.",
+  rankings: {
+    shows: "Спектакли",
+    cities: "Города",
+    yourCity: "{{city}} · ваш город",
+    rowLabel: "{{rank}}. {{name}}, рейтинг {{score}}",
+    showMore: "Показать ещё",
+    empty: "Рейтинг появится с первым голосом.",
+  },
+  wishListHint: "Позовите спектакль в свой город",
+  weights: {
+    title: "Как считаются голоса",
+    note: "За каждый спектакль можно отдать один голос. Побеждает финалист с наибольшей суммой.",
+  },
+};

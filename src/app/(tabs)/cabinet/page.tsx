@@ -1,8 +1,76 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { TabPageProps } from "@/app/navigation";
+import IconButton from "@/components/IconButton";
+import OfflineBanner from "@/components/OfflineBanner";
+import QueryContent from "@/components/QueryContent";
 import TabScreen from "@/components/TabScreen";
+import { useRefetchOnFocus } from "@/hooks/useRefetchOnFocus";
+import { useSession } from "@/hooks/useSession";
+import { useMyAwards } from "@/lib/api/awards";
+import { combineQueries } from "@/lib/api/combineQueries";
+import { useProfile } from "@/lib/api/profile";
+import { usePrompts } from "@/lib/api/prompts";
+import { useBadges } from "@/lib/api/rewards";
+import { useSupportThreads } from "@/lib/api/support";
+import { useMyVotes } from "@/lib/api/votes";
+import Awards from "./components/Awards";
+import CabinetMenu from "./components/CabinetMenu";
+import GuestCabinet from "./components/GuestCabinet";
+import PointsCard from "./components/PointsCard";
+import PointsCardSkeleton from "./components/PointsCardSkeleton";
+import Prompts from "./components/Prompts";
 
-export default function CabinetPage(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t("screens.Cabinet")}>{null}</TabScreen>;
+export default function CabinetPage(props: TabPageProps<"Cabinet">): ReactElement {
+  const { isSignedIn } = useSession();
+  return isSignedIn ? <ViewerCabinet {...props} /> : <GuestCabinet />;
+}
+
+function ViewerCabinet({ navigation }: TabPageProps<"Cabinet">): ReactElement {
+  const { t } = useTranslation(["cabinet", "common"]);
+  const profile = useProfile();
+  const query = combineQueries({
+    profile,
+    badges: useBadges(),
+    prompts: usePrompts(),
+    awards: useMyAwards(),
+    votes: useMyVotes(),
+  });
+  const unreadCount = 0 as number;
+  useRefetchOnFocus(query.refetch);
+  useRefetchOnFocus(useSupportThreads().refetch);
+
+  const displayName = profile.data?.displayName;
+  return (
+    <TabScreen
+      title={displayName || t("common:screens.Cabinet")}
+      eyebrow={displayName ? t("common:screens.Cabinet") : profile.data?.email}
+      onRefresh={query.refetch}
+      rightAction={
+        <IconButton
+          icon="bell"
+          variant="surface"
+          hasIndicator={unreadCount > 0}
+          accessibilityLabel={
+            unreadCount > 0
+              ? t("unreadNotifications", { count: unreadCount })
+              : t("common:screens.Notifications")
+          }
+          onPress={() => navigation.navigate("Notifications")}
+        />
+      }
+    >
+      {query.data && <OfflineBanner query={query} />}
+      <QueryContent query={query} skeleton={<PointsCardSkeleton />}>
+        {(data) => (
+          <>
+            <PointsCard points={data.profile.points} badges={data.badges} />
+            <Prompts prompts={data.prompts} votes={data.votes} />
+            <Awards awards={data.awards} />
+          </>
+        )}
+      </QueryContent>
+      <CabinetMenu voteCount={query.data?.votes.length ?? 0} />
+    </TabScreen>
+  );
 }

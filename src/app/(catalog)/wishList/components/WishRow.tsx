@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Card from "@/components/Card";
+import Poster from "@/components/Poster";
+import ScoreBar from "@/components/ScoreBar";
+import Text from "@/components/Text";
+import Touchable from "@/components/Touchable";
+import VoteLevelBadge from "@/components/VoteLevelBadge";
+import { spacing } from "@/constants/layout";
+import { useCities } from "@/lib/api/catalog";
+import type { Show, Vote } from "@/lib/api/generated/types.gen";
+import WishButton from "./WishButton";
+
+type Props = {
+  show: Show;
+  cityId: string;
+  wishCount: number;
+  maxWishCount: number;
+  vote: Vote | undefined;
+};
+
+export default function WishRow({
+  show,
+  cityId,
+  wishCount,
+  maxWishCount,
+  vote,
+}: Props): ReactElement {
+  const { t } = useTranslation("votes");
+  const navigation = useNavigation();
+  const { data: cities } = useCities();
+  const isVotedElsewhere = vote !== undefined && vote.cityId !== cityId;
+  const voteCity = cities?.find(({ id }) => id === vote?.cityId);
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        onPress={() => navigation.navigate("Show", { showId: show.id })}
+        style={styles.show}
+      >
+        <Poster url={show.posterThumbnailUrl} size={64} />
+        <View style={styles.details}>
+          <Text variant="showTitle" style={styles.title}>
+            {show.title}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {wishCount > 0 ? t("wishList.wishCount", { count: wishCount }) : t("wishList.noWishes")}
+          </Text>
+          <ScoreBar score={wishCount} maxScore={maxWishCount} />
+          {isVotedElsewhere && voteCity && (
+            <Text variant="caption" color="price">
+              {t("wishList.votedElsewhere", { city: voteCity.name })}
+            </Text>
+          )}
+          {vote && vote.level !== "want" && <VoteLevelBadge vote={vote} />}
+        </View>
+      </Touchable>
+      {(!vote || vote.level === "want") && (
+        // The key stops a recycled row from carrying another show's pending request.
+        <WishButton
+          key={show.id}
+          show={show}
+          state={!vote ? "none" : isVotedElsewhere ? "elsewhere" : "here"}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", padding: spacing.md, gap: spacing.sm },
+  show: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md },
+  details: { flex: 1, gap: spacing.xs },
+  title: { fontSize: 17, lineHeight: 22 },
+});
