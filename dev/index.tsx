@@ -12,6 +12,7 @@ import { createFakeCalendar } from "./fakes/fakeCalendar";
 import { createFakeCrashReporter } from "./fakes/fakeCrashReporter";
 import { createFakeDisplay } from "./fakes/fakeDisplay";
 import { createFakeSharing, fetchAssetAsBase64 } from "./fakes/fakeSharing";
+import { createFakePushService } from "./fakes/fakePushService";
 import { fakeTokenStorage } from "./fakes/fakeTokenStorage";
 import PaymentIframe from "./fakes/PaymentIframe";
 import { getDevApiUrl } from "./getDevApiUrl";
@@ -24,6 +25,7 @@ const services = {
   crashReporter: createFakeCrashReporter(),
   display: isBrowser ? createFakeDisplay() : createSystemDisplay(),
   PaymentView: isBrowser ? PaymentIframe : PaymentWebView,
+  pushService: createFakePushService(),
   restartApp: reloadApp,
   sharing: isBrowser ? createFakeSharing(fetchAssetAsBase64) : systemSharing,
   tokenStorage: isBrowser ? fakeTokenStorage : secureTokenStorage,

@@ -1,6 +1,8 @@
 import type { Route } from "./route";
+import { accountRoutes } from "./routes/account";
 import { authRoutes } from "./routes/auth";
 import { catalogRoutes } from "./routes/catalog";
+import { notificationRoutes } from "./routes/notifications";
 import { postRoutes } from "./routes/posts";
 import { profileRoutes } from "./routes/profile";
 import { purchaseRoutes } from "./routes/purchases";
@@ -10,8 +12,10 @@ import { ticketRoutes } from "./routes/tickets";
 import { voteRoutes } from "./routes/votes";
 
 export const routes: Route[] = [
+  ...accountRoutes,
   ...authRoutes,
   ...catalogRoutes,
+  ...notificationRoutes,
   ...postRoutes,
   ...profileRoutes,
   ...purchaseRoutes,

@@ -1,8 +1,11 @@
 import type {
   AuthorBlock,
   Award,
+  InboxNotification,
+  OpenOrder,
   PointsEntry,
   Prompt,
+  SeatAlert,
   SupportThread,
   Ticket,
   ViewerAward,
@@ -44,6 +47,9 @@ export function createApiState() {
     badges: createBadges(),
     pointsEntries: [] as PointsEntry[],
     prompts: [] as Prompt[],
+    notifications: [] as InboxNotification[],
+    seatAlerts: [] as SeatAlert[],
+    openOrders: [] as OpenOrder[],
   };
 }
 

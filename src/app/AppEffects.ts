@@ -1,4 +1,8 @@
 import { useDefaultProfileCity } from "@/hooks/useDefaultProfileCity";
+import { useNotificationTaps } from "@/hooks/useNotificationTaps";
+import { useProfileLocaleSync } from "@/hooks/useProfileLocaleSync";
+import { usePushDelivery } from "@/hooks/usePushDelivery";
+import { useTicketReminders } from "@/hooks/useTicketReminders";
 import { useBackgroundOrderChecks } from "@/lib/api/orders";
 import { useTicketSync } from "@/lib/api/tickets";
 
@@ -7,5 +11,9 @@ export default function AppEffects(): null {
   useDefaultProfileCity();
   useBackgroundOrderChecks();
   useTicketSync();
+  useNotificationTaps();
+  useProfileLocaleSync();
+  usePushDelivery();
+  useTicketReminders();
   return null;
 }

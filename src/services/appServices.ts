@@ -2,6 +2,7 @@ import type { CalendarService } from "./calendar";
 import type { CrashReporter } from "./crashReporter";
 import type { DisplayService } from "./display";
 import type { PaymentView } from "./paymentView";
+import type { PushService } from "./pushService";
 import type { RestartApp } from "./restartApp";
 import type { SharingService } from "./sharing";
 import type { TokenStorage } from "./tokenStorage";
@@ -14,6 +15,7 @@ export type AppServices = {
   crashReporter: CrashReporter;
   display: DisplayService;
   PaymentView: PaymentView;
+  pushService: PushService;
   restartApp: RestartApp;
   sharing: SharingService;
   tokenStorage: TokenStorage;

@@ -35,7 +35,11 @@ export function signOut(): AppThunk {
     }
 
     // Every clean-up of private data belongs in this list; one failure does not stop the others.
-    await Promise.allSettled([services.tokenStorage.deleteToken(), erasePrivateStorage()]);
+    await Promise.allSettled([
+      services.tokenStorage.deleteToken(),
+      erasePrivateStorage(),
+      services.pushService.unregister(),
+    ]);
 
     // Last, when signed-in queries are already disabled and so do not refetch.
     resetPrivateQueries(queryClient);

@@ -19,6 +19,8 @@ export function useProfile(): UseQueryResult<Profile> {
 export function useUpdateProfile(): UseMutationResult<Profile, Error, ProfileChanges> {
   const queryClient = useQueryClient();
   return useMutation({
+    // Quick successive changes, such as toggles, reach the server in order.
+    scope: { id: "profile" },
     mutationFn: async (changes) => (await updateProfile({ body: changes })).data,
     // The cached profile is gone or another viewer's if the session ended during the request.
     onSuccess: (profile) =>

@@ -7,6 +7,7 @@ export const storageKeys = {
   settings: "sahna.settings.v1",
   userId: `${PRIVATE_KEY_PREFIX}userId.v1`,
   queryCache: "sahna.queryCache.v1",
+  hasRequestedNotifications: "sahna.hasRequestedNotifications.v1",
 };
 
 /** A key that `erasePrivateStorage` removes. `name` carries its version, as in "tickets.v1". */
