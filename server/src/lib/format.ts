@@ -1,5 +1,8 @@
-import { enGB, kk, ru } from "date-fns/locale";
+import { enGB } from "date-fns/locale/en-GB";
+import { kk } from "date-fns/locale/kk";
+import { ru } from "date-fns/locale/ru";
 import { formatInTimeZone } from "date-fns-tz";
+import { LRUCache } from "lru-cache";
 import type { Locale, Translations } from "./locale.ts";
 
 const dateLocales = { kk, ru, en: enGB };
@@ -14,6 +17,19 @@ const kztFormat = new Intl.NumberFormat("ru-KZ", {
   maximumFractionDigits: 0,
 });
 
+// A zone conversion goes through Intl and is slow, and the same few times recur in every response.
+const formattedTimes = new LRUCache<string, string>({ max: 20_000 });
+
+function formatInZone(instant: Date, timeZone: string, pattern: string, locale: Locale): string {
+  const key = `${instant.getTime()} ${timeZone} ${pattern} ${locale}`;
+  let text = formattedTimes.get(key);
+  if (text === undefined) {
+    text = formatInTimeZone(instant, timeZone, pattern, { locale: dateLocales[locale] });
+    formattedTimes.set(key, text);
+  }
+  return text;
+}
+
 /** `12 500 ₸`, with no-break spaces. */
 export function formatKzt(amountKzt: number): string {
   return kztFormat.format(amountKzt);
@@ -21,12 +37,10 @@ export function formatKzt(amountKzt: number): string {
 
 /** ISO 8601 with the venue's offset: `2027-03-06T19:00:00+05:00`. */
 export function formatVenueIso(instant: Date, timeZone: string): string {
-  return formatInTimeZone(instant, timeZone, "yyyy-MM-dd'T'HH:mm:ssxxx");
+  return formatInZone(instant, timeZone, "yyyy-MM-dd'T'HH:mm:ssxxx", "en");
 }
 
 /** The venue's wall time for people: `Saturday 6 March 2027, 19:00`. */
 export function formatVenueTime(instant: Date, timeZone: string, locale: Locale): string {
-  return formatInTimeZone(instant, timeZone, dateTimePatterns[locale], {
-    locale: dateLocales[locale],
-  });
+  return formatInZone(instant, timeZone, dateTimePatterns[locale], locale);
 }

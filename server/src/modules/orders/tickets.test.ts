@@ -1,3 +1,5 @@
+import jsQr from "jsqr";
+import sharp from "sharp";
 import { describe, expect, it } from "vitest";
 import { createTestApp } from "../../../test/createTestApp.ts";
 import {
@@ -76,6 +78,17 @@ describe("the ticket e-mail", () => {
     await app.runBackgroundWork();
     expect(app.emails[0]?.attachments?.map(({ cid }) => cid)).toEqual(tickets.map(({ id }) => id));
     expect(app.emails[0]?.text).toContain(`Stalls, row 1, seat 2\n${tickets[1]?.code}`);
+  });
+
+  it("has a QR image that decodes to the ticket's payload", async () => {
+    const app = await createTestApp();
+    const { tickets } = await createPaidOrder(app);
+    await app.runBackgroundWork();
+    const image = sharp(app.emails[0]?.attachments?.[0]?.content).ensureAlpha().raw();
+    const { data, info } = await image.toBuffer({ resolveWithObject: true });
+    expect(jsQr(new Uint8ClampedArray(data), info.width, info.height)?.data).toBe(
+      tickets[0]?.qrPayload,
+    );
   });
 
   it("is in the viewer's language, with the venue's time", async () => {

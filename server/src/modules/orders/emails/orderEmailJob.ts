@@ -19,7 +19,7 @@ export const sendOrderEmailJob: Job<OrderEmail & Recipient> = {
 
     const validTickets = (await listTicketsOfOrder(db, orderId)).filter(isTicketAdmissible);
     if (validTickets.length > 0)
-      await mailer.sendEmail(await renderTicketEmail(details, validTickets, recipient));
+      await mailer.sendEmail(renderTicketEmail(details, validTickets, recipient));
   },
 };
 

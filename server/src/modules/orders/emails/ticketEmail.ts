@@ -1,4 +1,5 @@
-import QRCode from "qrcode";
+import { correction, generate as generateQrCode } from "lean-qr";
+import { toPngBuffer } from "lean-qr/extras/node_export";
 import type { EmailAttachment, EmailMessage } from "../../../adapters/mailer.ts";
 import type { TicketRow } from "../../../db/schema/orders.ts";
 import type { EmailBlock } from "../../../emails/emailBlocks.ts";
@@ -35,16 +36,17 @@ const texts: Translations<Record<"purchase" | "invitation" | "instruction" | "re
   },
 };
 
-async function createQrAttachment(ticket: TicketRow): Promise<EmailAttachment> {
-  const content = await QRCode.toBuffer(ticket.qrPayload, { scale: 8 });
+function createQrAttachment(ticket: TicketRow): EmailAttachment {
+  const qrCode = generateQrCode(ticket.qrPayload, { minCorrectionLevel: correction.M });
+  const content = Buffer.from(toPngBuffer(qrCode, { scale: 8, off: [255, 255, 255] }));
   return { filename: `${ticket.code}.png`, contentType: "image/png", content, cid: ticket.id };
 }
 
-export async function renderTicketEmail(
+export function renderTicketEmail(
   details: OrderDetails,
   tickets: TicketRow[],
   { email, locale }: Recipient,
-): Promise<EmailMessage> {
+): EmailMessage {
   const { order, performance, show, city } = details;
   const text = texts[locale];
   const blocks: EmailBlock[] = [
@@ -70,6 +72,6 @@ export async function renderTicketEmail(
     subject: `${text[order.kind]}: ${translateText(show.title, locale)}`,
     heading: text[order.kind],
     blocks,
-    attachments: await Promise.all(tickets.map(createQrAttachment)),
+    attachments: tickets.map(createQrAttachment),
   });
 }
