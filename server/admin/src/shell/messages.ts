@@ -9,6 +9,7 @@ const en = {
     reason: "Reason",
     irreversible: "This can't be undone.",
     retry: "Try again",
+    unsaved: { title: "Leave without saving?", leave: "Leave", stay: "Keep editing" },
     loading: "Loading",
     loadFailed: "Couldn't load this page",
     roles: {
@@ -64,6 +65,7 @@ const ru: typeof en = {
     reason: "Причина",
     irreversible: "Это действие нельзя отменить.",
     retry: "Повторить",
+    unsaved: { title: "Уйти без сохранения?", leave: "Уйти", stay: "Остаться" },
     loading: "Загрузка",
     loadFailed: "Не удалось загрузить страницу",
     roles: {

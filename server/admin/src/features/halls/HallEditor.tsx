@@ -16,7 +16,10 @@ import { usePlanHistory } from "./plan/usePlanHistory.ts";
 import { PlanSource } from "./PlanSource.tsx";
 import { RequestError } from "./RequestError.tsx";
 import { SectionTranslations } from "./SectionTranslations.tsx";
-import { SAVED_LOCATION_STATE, UnsavedChangesGuard } from "./UnsavedChangesGuard.tsx";
+import {
+  SAVED_LOCATION_STATE,
+  UnsavedChangesGuard,
+} from "../../components/UnsavedChangesGuard.tsx";
 
 const FORM_ID = "hall-form";
 
@@ -74,7 +77,10 @@ export function HallEditor({ hall }: { hall?: StaffHall }): ReactElement {
         </>
       }
     >
-      <UnsavedChangesGuard hasChanges={hasTypedText || history.canUndo} />
+      <UnsavedChangesGuard
+        description={translate("halls.unsavedChanges")}
+        hasChanges={hasTypedText || history.canUndo}
+      />
       {saving.error && <RequestError error={saving.error} />}
       {hall && hall.performanceCount > 0 && !saving.error && (
         <Alert severity="info">{translate("halls.editor.inUse")}</Alert>

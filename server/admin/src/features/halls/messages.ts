@@ -76,12 +76,7 @@ const en = {
       description: "Optional. Without translations, viewers see the names on the plan.",
       add: "Add translations",
     },
-    unsaved: {
-      title: "Leave without saving?",
-      description: "Your changes to this hall will be lost.",
-      leave: "Leave",
-      stay: "Keep editing",
-    },
+    unsavedChanges: "Your changes to this hall will be lost.",
   },
 };
 
@@ -160,12 +155,7 @@ const ru: typeof en = {
       description: "Необязательно. Без переводов зрители увидят названия со схемы.",
       add: "Добавить переводы",
     },
-    unsaved: {
-      title: "Уйти без сохранения?",
-      description: "Изменения в этом зале будут потеряны.",
-      leave: "Уйти",
-      stay: "Остаться",
-    },
+    unsavedChanges: "Изменения в этом зале будут потеряны.",
   },
 };
 

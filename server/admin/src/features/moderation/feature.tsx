@@ -1,6 +1,10 @@
 import ForumOutlined from "@mui/icons-material/ForumOutlined";
+import type { StaffRole } from "../../api/session.ts";
 import type { Feature } from "../feature.ts";
 import { messages } from "./messages.ts";
+import { ModerationPage } from "./ModerationPage.tsx";
+
+const roles: StaffRole[] = ["admin", "support"];
 
 export const moderationFeature: Feature = {
   menuItems: [
@@ -9,8 +13,9 @@ export const moderationFeature: Feature = {
       label: "moderation.menu.moderation",
       icon: ForumOutlined,
       path: "/posts",
-      roles: ["admin", "support"],
+      roles,
     },
   ],
+  routes: [{ path: "/posts", element: <ModerationPage />, roles }],
   messages,
 };

@@ -1,6 +1,8 @@
 import SupportAgentOutlined from "@mui/icons-material/SupportAgentOutlined";
 import type { Feature } from "../feature.ts";
 import { messages } from "./messages.ts";
+import { ThreadList } from "./ThreadList.tsx";
+import { ThreadPage } from "./ThreadPage.tsx";
 
 export const supportFeature: Feature = {
   menuItems: [
@@ -12,6 +14,9 @@ export const supportFeature: Feature = {
       roles: ["admin", "support"],
       homeForRoles: ["support"],
     },
+  ],
+  resources: [
+    { name: "support-threads", list: ThreadList, edit: ThreadPage, roles: ["admin", "support"] },
   ],
   messages,
 };

@@ -1,12 +1,14 @@
 import { type ReactElement, useRef } from "react";
 import { useTranslate } from "react-admin";
 import { useBeforeUnload, useBlocker } from "react-router-dom";
-import { ConfirmDialog } from "../../components/ConfirmDialog.tsx";
+import { ConfirmDialog } from "./ConfirmDialog.tsx";
 
 /** The location state of a navigation that follows a save, and so needs no confirmation. */
 export const SAVED_LOCATION_STATE = { isSaved: true };
 
-export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): ReactElement | null {
+type Props = { hasChanges: boolean; description: string };
+
+export function UnsavedChangesGuard({ hasChanges, description }: Props): ReactElement | null {
   const translate = useTranslate();
   // The dialog also closes after a confirmation, which must not reset the navigation in progress.
   const isProceeding = useRef(false);
@@ -22,16 +24,16 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
   return (
     <ConfirmDialog
       isDestructive
-      title={translate("halls.unsaved.title")}
-      confirmLabel={translate("halls.unsaved.leave")}
-      cancelLabel={translate("halls.unsaved.stay")}
+      title={translate("common.unsaved.title")}
+      confirmLabel={translate("common.unsaved.leave")}
+      cancelLabel={translate("common.unsaved.stay")}
       onConfirm={async () => {
         isProceeding.current = true;
         blocker.proceed();
       }}
       onClose={() => !isProceeding.current && blocker.reset()}
     >
-      {translate("halls.unsaved.description")}
+      {description}
     </ConfirmDialog>
   );
 }

@@ -1,0 +1,110 @@
+import SupportAgentOutlined from "@mui/icons-material/SupportAgentOutlined";
+import { Link as TextLink, Typography } from "@mui/material";
+import type { ReactElement } from "react";
+import { DataTable, SearchInput, SelectInput, useTranslate } from "react-admin";
+import { Link } from "react-router-dom";
+import type { StaffSupportThread } from "../../api/generated/types.gen.ts";
+import { EmptyState } from "../../components/EmptyState.tsx";
+import { ListPage } from "../../components/ListPage.tsx";
+import { formatLocalTime } from "../../lib/formatTime.ts";
+import { messages } from "./messages.ts";
+import { ThreadStatus } from "./ThreadStatus.tsx";
+
+const INBOX_POLL_INTERVAL_MS = 30_000;
+
+const Column = DataTable.Col<StaffSupportThread>;
+
+function createChoices(group: "statuses" | "topics"): { id: string; name: string }[] {
+  return Object.keys(messages.en.support[group]).map((id) => ({
+    id,
+    name: `support.${group}.${id}`,
+  }));
+}
+
+const filters = [
+  <SearchInput key="q" source="q" alwaysOn />,
+  <SelectInput
+    key="status"
+    source="status"
+    label="support.status"
+    choices={createChoices("statuses")}
+    alwaysOn
+  />,
+  <SelectInput
+    key="topic"
+    source="topic"
+    label="support.topic"
+    choices={createChoices("topics")}
+    alwaysOn
+  />,
+];
+
+function Viewer({ thread: { id, viewer } }: { thread: StaffSupportThread }): ReactElement {
+  return (
+    <>
+      <TextLink
+        component={Link}
+        to={`/support-threads/${id}`}
+        onClick={(event) => event.stopPropagation()}
+        color="textPrimary"
+        fontWeight={700}
+        underline="hover"
+      >
+        {viewer.displayName || viewer.email}
+      </TextLink>
+      {viewer.displayName && (
+        <Typography variant="caption" color="textSecondary" component="p">
+          {viewer.email}
+        </Typography>
+      )}
+    </>
+  );
+}
+
+export function ThreadList(): ReactElement {
+  const translate = useTranslate();
+  return (
+    <ListPage
+      title={translate("support.title")}
+      subtitle={translate("support.subtitle")}
+      filters={filters}
+      sort={{ field: "status", order: "ASC" }}
+      queryOptions={{ refetchInterval: INBOX_POLL_INTERVAL_MS }}
+      empty={
+        <EmptyState
+          icon={SupportAgentOutlined}
+          title={translate("support.emptyTitle")}
+          description={translate("support.emptyDescription")}
+        />
+      }
+    >
+      <DataTable bulkActionButtons={false} rowClick="edit">
+        <Column label="support.viewer" render={(thread) => <Viewer thread={thread} />} />
+        <Column
+          source="topic"
+          label="support.topic"
+          render={({ topic }) => translate(`support.topics.${topic}`)}
+        />
+        <Column
+          label="support.lastMessage"
+          render={(thread) => (
+            <Typography variant="body2" noWrap maxWidth={280}>
+              {thread.messages.at(-1)?.text}
+            </Typography>
+          )}
+        />
+        <Column
+          source="status"
+          label="support.status"
+          render={({ status }) => <ThreadStatus status={status} />}
+        />
+        <Column
+          source="updatedAt"
+          label="support.updatedAt"
+          render={({ updatedAt }) => formatLocalTime(updatedAt)}
+          sx={{ whiteSpace: "nowrap" }}
+        />
+      </DataTable>
+    </ListPage>
+  );
+}

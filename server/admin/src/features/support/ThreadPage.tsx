@@ -1,0 +1,87 @@
+import { Box, Button, Stack, Typography } from "@mui/material";
+import { useQuery } from "@tanstack/react-query";
+import { type ReactElement, useState } from "react";
+import { useRefresh, useTranslate } from "react-admin";
+import { useParams } from "react-router-dom";
+import { getStaffSupportThreadOptions } from "../../api/generated/@tanstack/react-query.gen.ts";
+import { closeSupportThread } from "../../api/generated/sdk.gen.ts";
+import { ConfirmDialog } from "../../components/ConfirmDialog.tsx";
+import { ErrorState } from "../../components/ErrorState.tsx";
+import { LoadingState } from "../../components/LoadingState.tsx";
+import { Page } from "../../components/Page.tsx";
+import { Section } from "../../components/Section.tsx";
+import { LinkedOrder } from "./LinkedOrder.tsx";
+import { MessageList } from "./MessageList.tsx";
+import { ReplyForm } from "./ReplyForm.tsx";
+import { ThreadStatus } from "./ThreadStatus.tsx";
+
+const THREAD_POLL_INTERVAL_MS = 10_000;
+
+function CloseButton({ threadId }: { threadId: string }): ReactElement {
+  const translate = useTranslate();
+  const refresh = useRefresh();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Button variant="outlined" onClick={() => setIsConfirming(true)}>
+        {translate("support.close.label")}
+      </Button>
+      {isConfirming && (
+        <ConfirmDialog
+          title={translate("support.close.title")}
+          confirmLabel={translate("support.close.label")}
+          onConfirm={() => closeSupportThread({ path: { id: threadId } }).then(() => refresh())}
+          onClose={() => setIsConfirming(false)}
+        >
+          {translate("support.close.description")}
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}
+
+export function ThreadPage(): ReactElement {
+  const translate = useTranslate();
+  const { id = "" } = useParams();
+  const {
+    data: thread,
+    error,
+    refetch,
+  } = useQuery({
+    ...getStaffSupportThreadOptions({ path: { id } }),
+    refetchInterval: THREAD_POLL_INTERVAL_MS,
+  });
+  if (!thread) return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
+
+  const { viewer } = thread;
+  return (
+    <Page
+      title={translate(`support.topics.${thread.topic}`)}
+      subtitle={<ThreadStatus status={thread.status} />}
+      backPath="/support-threads"
+      actions={thread.status !== "closed" && <CloseButton threadId={id} />}
+    >
+      <Box
+        display="grid"
+        gap={2}
+        alignItems="start"
+        gridTemplateColumns={{ md: "minmax(0, 1fr) 300px" }}
+      >
+        <Section title={translate("support.conversation")}>
+          <MessageList thread={thread} />
+          <ReplyForm key={id} threadId={id} />
+        </Section>
+        <Stack gap={2} sx={{ overflowWrap: "anywhere" }}>
+          <Section title={translate("support.viewer")}>
+            <Typography fontWeight={700}>{viewer.displayName}</Typography>
+            <Typography>{viewer.email}</Typography>
+            <Typography variant="body2" color="textSecondary" mt={0.5}>
+              {translate(`support.languages.${viewer.locale}`)}
+            </Typography>
+          </Section>
+          <LinkedOrder order={thread.order} />
+        </Stack>
+      </Box>
+    </Page>
+  );
+}
