@@ -1,22 +1,10 @@
-import { useQueryClient } from "@tanstack/react-query";
-import { useEffect, useEffectEvent } from "react";
-import { openNotificationTarget } from "@/app/openNotificationTarget";
-import { useMarkNotificationsRead } from "@/lib/api/notifications";
+import { useEffect } from "react";
 import { useServices } from "@/services/ServicesContext";
-import type { PushTap } from "@/services/pushService";
+import { useOpenNotification } from "./useOpenNotification";
 
-/** Opens the screen of a tapped notification. Mount it after the navigator. */
+/** Opens the screen of a tapped system notification. Mount it after the navigator. */
 export function useNotificationTaps(): void {
   const { pushService } = useServices();
-  const queryClient = useQueryClient();
-  const { mutate: markRead } = useMarkNotificationsRead();
-
-  const handleTap = useEffectEvent(({ target, notificationId }: PushTap) => {
-    // The cached data may predate the event that the notification reports.
-    void queryClient.invalidateQueries();
-    openNotificationTarget(target);
-    if (notificationId) markRead({ ids: [notificationId] });
-  });
-
-  useEffect(() => pushService.onTap(handleTap), [pushService]);
+  const openNotification = useOpenNotification();
+  useEffect(() => pushService.onTap(openNotification), [pushService, openNotification]);
 }

@@ -8,15 +8,17 @@ import { useLanguage } from "@/hooks/useLanguage";
 import { useToast } from "@/hooks/useToast";
 import { useServices } from "@/services/ServicesContext";
 
-const DOCUMENTS = ["terms", "privacy"] as const;
+type LegalDocument = "terms" | "privacy" | "account-deletion";
 
-export default function LegalLinks(): ReactElement {
+type Props = { documents?: LegalDocument[] };
+
+export default function LegalLinks({ documents = ["terms", "privacy"] }: Props): ReactElement {
   const { t } = useTranslation();
   const { apiUrl } = useServices();
   const language = useLanguage();
   const showToast = useToast();
 
-  function openDocument(document: (typeof DOCUMENTS)[number]): void {
+  function openDocument(document: LegalDocument): void {
     Linking.openURL(`${apiUrl}/legal/${document}?lang=${language}`).catch(() =>
       showToast(t("legal.openFailed"), "error"),
     );
@@ -24,7 +26,7 @@ export default function LegalLinks(): ReactElement {
 
   return (
     <View style={styles.row}>
-      {DOCUMENTS.map((document) => (
+      {documents.map((document) => (
         <Touchable
           key={document}
           role="link"

@@ -31,7 +31,16 @@ export function writeJson(key: string, value: unknown): Promise<void> {
 
 /** Also removes the stored query cache, which is written again from the public queries in memory. */
 export async function erasePrivateStorage(): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  const privateKeys = keys.filter((key) => key.startsWith(PRIVATE_KEY_PREFIX));
+  await AsyncStorage.multiRemove([...(await listPrivateKeys()), storageKeys.queryCache]);
+}
+
+/** `erasePrivateStorage` for a local reset, which keeps the session. */
+export async function eraseCachedStorage(): Promise<void> {
+  const privateKeys = (await listPrivateKeys()).filter((key) => key !== storageKeys.userId);
   await AsyncStorage.multiRemove([...privateKeys, storageKeys.queryCache]);
+}
+
+async function listPrivateKeys(): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.filter((key) => key.startsWith(PRIVATE_KEY_PREFIX));
 }

@@ -63,5 +63,10 @@ export default {
     message: "Restart the app to continue. Your tickets are safe.",
     restart: "Restart",
   },
-  legal: { terms: "Terms of use", privacy: "Privacy policy", openFailed: "Couldn't open the page" },
+  legal: {
+    terms: "Terms of use",
+    privacy: "Privacy policy",
+    "account-deletion": "About account deletion",
+    openFailed: "Couldn't open the page",
+  },
 };

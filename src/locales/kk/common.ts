@@ -69,6 +69,7 @@ export default {
   legal: {
     terms: "Пайдалану шарттары",
     privacy: "Құпиялылық саясаты",
+    "account-deletion": "Аккаунтты жою туралы",
     openFailed: "Бетті ашу мүмкін болмады",
   },
 };

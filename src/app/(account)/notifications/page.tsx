@@ -1,13 +1,66 @@
-import type { ReactElement } from "react";
+import { useLayoutEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { StackPageProps } from "@/app/navigation";
+import EmptyState from "@/components/EmptyState";
+import IconButton from "@/components/IconButton";
+import OfflineBanner from "@/components/OfflineBanner";
+import QueryContent from "@/components/QueryContent";
 import Screen from "@/components/Screen";
-import Text from "@/components/Text";
+import SignedOutState from "@/components/SignedOutState";
+import Skeleton from "@/components/Skeleton";
+import { radii } from "@/constants/layout";
+import { useSession } from "@/hooks/useSession";
+import { useInbox } from "@/lib/api/notifications";
+import InboxList from "./components/InboxList";
 
-export default function NotificationsPage(): ReactElement {
-  const { t } = useTranslation();
+export default function NotificationsPage({
+  navigation,
+}: StackPageProps<"Notifications">): ReactElement {
+  const { t } = useTranslation(["notifications", "common"]);
+  const { isSignedIn } = useSession();
+  const query = useInbox();
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <IconButton
+          icon="sliders"
+          accessibilityLabel={t("common:screens.NotificationSettings")}
+          onPress={() => navigation.navigate("NotificationSettings")}
+        />
+      ),
+    });
+  }, [navigation, t]);
+
+  if (!isSignedIn) {
+    return (
+      <Screen>
+        <SignedOutState
+          icon="bell"
+          title={t("inbox.signedOutTitle")}
+          message={t("inbox.signedOutMessage")}
+        />
+      </Screen>
+    );
+  }
+
+  if (query.data && query.data.notifications.length > 0) {
+    return (
+      <Screen isScrollable={false}>
+        <InboxList inbox={query.data} query={query} />
+      </Screen>
+    );
+  }
+
+  const skeleton = [0, 1, 2, 3].map((key) => <Skeleton key={key} height={96} radius={radii.lg} />);
   return (
-    <Screen>
-      <Text variant="title">{t("screens.Notifications")}</Text>
+    <Screen onRefresh={query.refetch}>
+      {query.data && <OfflineBanner query={query} />}
+      <QueryContent query={query} skeleton={skeleton}>
+        {() => (
+          <EmptyState icon="bell" title={t("inbox.emptyTitle")} message={t("inbox.emptyMessage")} />
+        )}
+      </QueryContent>
     </Screen>
   );
 }
