@@ -46,7 +46,6 @@ export function LocalizedTextInput({
             validate={isRequired && index === 0 ? validateTranslations : undefined}
             helperText={false}
             multiline={multiline}
-            minRows={multiline ? 3 : undefined}
             slotProps={{ htmlInput: { lang: locale } }}
           />
         ))}

@@ -16,7 +16,7 @@ import { Brand } from "./Brand.tsx";
 import { SideMenu } from "./SideMenu.tsx";
 import { useSignOutOnUnauthorized } from "./useSignOutOnUnauthorized.ts";
 
-const MENU_WIDTH = 248;
+const MENU_WIDTH = 256;
 
 export function Layout({ children }: { children: ReactNode }): ReactElement {
   const translate = useTranslate();

@@ -5,7 +5,7 @@ import { type AdminLocale, adminLocales, saveLocale } from "../lib/locale.ts";
 
 const localeNames = { ru: "Русский", en: "English" };
 
-export function LocaleSwitcher(): ReactElement {
+export function LocaleSwitcher({ isCompact = false }: { isCompact?: boolean }): ReactElement {
   const translate = useTranslate();
   const refresh = useRefresh();
   const [locale, setLocale] = useLocaleState();
@@ -25,15 +25,15 @@ export function LocaleSwitcher(): ReactElement {
   return (
     <ToggleButtonGroup
       exclusive
-      fullWidth
+      fullWidth={!isCompact}
       size="small"
       value={locale}
       onChange={(_event, nextLocale) => changeLocale(nextLocale)}
       aria-label={translate("shell.language")}
     >
       {adminLocales.map((option) => (
-        <ToggleButton key={option} value={option} lang={option}>
-          {localeNames[option]}
+        <ToggleButton key={option} value={option} lang={option} aria-label={localeNames[option]}>
+          {isCompact ? option.toUpperCase() : localeNames[option]}
         </ToggleButton>
       ))}
     </ToggleButtonGroup>

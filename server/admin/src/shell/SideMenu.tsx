@@ -25,7 +25,7 @@ function MenuLink({ item, onNavigate }: Props & { item: MenuItem }): ReactElemen
         gap: 1.5,
         px: 1.5,
         py: 0.5,
-        minHeight: 36,
+        minHeight: 32,
         borderRadius: `${radii.small}px`,
         fontSize: "0.875rem",
         fontWeight: 500,
@@ -47,15 +47,21 @@ function Account(): ReactElement | null {
   const staffMember = getSession()?.staffMember;
   if (!staffMember) return null;
   return (
-    <Stack direction="row" alignItems="center" justifyContent="space-between" pl={0.5}>
-      <Box minWidth={0}>
+    <Stack
+      direction="row"
+      alignItems="center"
+      gap={0.5}
+      sx={{ pl: 2.5, pr: 0.5, py: 1, borderTop: 1, borderColor: "divider" }}
+    >
+      <Box flex={1} minWidth={0}>
         <Typography variant="body2" fontWeight={600} noWrap>
           {staffMember.name}
         </Typography>
-        <Typography variant="caption" color="textSecondary" component="p">
+        <Typography variant="caption" color="textSecondary" component="p" noWrap>
           {translate(`common.roles.${staffMember.role}`)}
         </Typography>
       </Box>
+      <LocaleSwitcher isCompact />
       <Tooltip title={translate("shell.signOut")}>
         <IconButton onClick={() => logout({}, undefined, false)} sx={{ width: 44, height: 44 }}>
           <LogoutOutlined fontSize="small" />
@@ -97,10 +103,7 @@ export function SideMenu({ onNavigate }: Props): ReactElement {
           </div>
         ))}
       </Box>
-      <Stack spacing={0.5} sx={{ px: 2, pt: 1, pb: 1.5, borderTop: 1, borderColor: "divider" }}>
-        <Account />
-        <LocaleSwitcher />
-      </Stack>
+      <Account />
     </>
   );
 }

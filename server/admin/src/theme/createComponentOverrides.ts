@@ -55,7 +55,7 @@ export function createComponentOverrides(colors: Colors): RaThemeOptions["compon
     },
     MuiTableCell: {
       styleOverrides: {
-        root: { borderBottom: border, fontVariantNumeric: "tabular-nums" },
+        root: { borderBottom: border },
         sizeSmall: { padding: "12px 16px" },
         head: { color: colors.secondaryText, fontSize: "0.8125rem", fontWeight: 600 },
       },

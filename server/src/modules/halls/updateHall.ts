@@ -21,7 +21,7 @@ import type { HallInput } from "./schemas.ts";
 import { selectSectionNames } from "./selectSectionNames.ts";
 
 /** A performance that has started still has late payments and an audience at the door. */
-const ACTIVE_HOURS_AFTER_START = 12;
+export const ACTIVE_HOURS_AFTER_START = 12;
 const MAX_REPORTED_SEAT_COUNT = 20;
 
 /** Replaces a hall's plan, and the seat rows of its upcoming performances with it. */

@@ -42,6 +42,11 @@ export const publishingErrors = {
     ru: "Этот показ уже отменён.",
     en: "This performance is already cancelled.",
   }),
+  performanceOver: defineConflict("performance_over", {
+    kk: "Бұл көрсетілім өтіп кеткен, оны ауыстыруға болмайды. Жаңа күнге көшірмесін жасаңыз.",
+    ru: "Этот показ уже прошёл, перенести его нельзя. Дублируйте его на новую дату.",
+    en: "This performance is over and can't be rescheduled. Duplicate it to a new date instead.",
+  }),
   performanceNotCancelled: defineConflict("performance_not_cancelled", {
     kk: "Барлық тапсырысты тек болмайтын көрсетілім үшін қайтаруға болады.",
     ru: "Вернуть деньги за все заказы можно только после отмены показа.",

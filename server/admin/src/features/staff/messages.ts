@@ -15,7 +15,7 @@ const en = {
     canSignInHint: "Turning this off signs the person out at once. Their audit log entries stay.",
     roleDescriptions: {
       admin: "Everything, including publishing, accounting and staff.",
-      box_office: "Seat maps, invitations and orders.",
+      box_office: "Seat maps, invitations, orders and the door scanner.",
       support: "Viewers' messages, their orders and moderation.",
       scanner: "Only the door scanner. Sees no e-mail addresses.",
     },
@@ -39,7 +39,7 @@ const ru: typeof en = {
     canSignInHint: "Если выключить, доступ закроется сразу. Записи в журнале действий останутся.",
     roleDescriptions: {
       admin: "Всё, включая афишу, отчёты и сотрудников.",
-      box_office: "Схемы залов, пригласительные и заказы.",
+      box_office: "Схемы залов, пригласительные, заказы и сканер билетов.",
       support: "Обращения зрителей, их заказы и модерация.",
       scanner: "Только сканер билетов. Не видит адресов зрителей.",
     },

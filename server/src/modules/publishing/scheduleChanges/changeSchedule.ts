@@ -1,3 +1,4 @@
+import { addHours } from "date-fns";
 import { eq } from "drizzle-orm";
 import { performances } from "../../../db/schema/catalog.ts";
 import type { Transaction } from "../../../db/transaction.ts";
@@ -6,6 +7,7 @@ import { enqueueJobs } from "../../../jobs/defineJob.ts";
 import { formatVenueIso } from "../../../lib/format.ts";
 import { createId } from "../../../lib/ids.ts";
 import { recordAudit } from "../../audit/recordAudit.ts";
+import { ACTIVE_HOURS_AFTER_START } from "../../halls/updateHall.ts";
 import { publishingErrors, publishingFieldMessages } from "../errors.ts";
 import { parseLocalTime } from "../localTime.ts";
 import {
@@ -49,6 +51,9 @@ export async function reschedulePerformance(
 ): Promise<void> {
   const performance = await lockPerformance(tx, id);
   if (performance.status === "cancelled") throw new ApiError(publishingErrors.performanceCancelled);
+  // From then on, hall edits no longer protect its sold seats.
+  if (author.now >= addHours(performance.startsAt, ACTIVE_HOURS_AFTER_START))
+    throw new ApiError(publishingErrors.performanceOver);
 
   const { timeZone, startsAt: previousStartsAt } = performance;
   const startsAt = parseLocalTime(localStartsAt, timeZone);

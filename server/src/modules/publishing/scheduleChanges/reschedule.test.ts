@@ -1,3 +1,4 @@
+import { subHours } from "date-fns";
 import { expect, it } from "vitest";
 import {
   createCity,
@@ -82,6 +83,16 @@ it("refuses to reschedule a cancelled performance", async () => {
   const { app, admin } = await createAdminClient();
 
   await reschedule(admin, await createPerformance(app, { status: "cancelled" })).expect(409);
+});
+
+it.each([
+  [11, 204],
+  [12, 409],
+])("answers a reschedule %i hours after the start with %i", async (hourCount, expectedStatus) => {
+  const { app, admin } = await createAdminClient();
+  const startsAt = subHours(app.clock.now(), hourCount);
+
+  await reschedule(admin, await createPerformance(app, { startsAt })).expect(expectedStatus);
 });
 
 it("e-mails both venue times and the refund deadline in the viewer's language", async () => {

@@ -2,7 +2,15 @@ import type { TranslateFunction } from "react-admin";
 import type { StaffCity } from "../../../api/generated/types.gen.ts";
 
 export const timeZonesByCountry: Record<StaffCity["countryCode"], string[]> = {
-  KZ: ["Asia/Almaty"],
+  KZ: [
+    "Asia/Almaty",
+    "Asia/Aqtau",
+    "Asia/Aqtobe",
+    "Asia/Atyrau",
+    "Asia/Oral",
+    "Asia/Qostanay",
+    "Asia/Qyzylorda",
+  ],
   RU: [
     "Europe/Moscow",
     "Europe/Kaliningrad",

@@ -1,5 +1,5 @@
 import { FormHelperText, InputAdornment, TextField, Typography } from "@mui/material";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useGetOne, useInput, useTranslate } from "react-admin";
 import { useWatch } from "react-hook-form";
 import { FieldRow } from "../../../components/FieldRow.tsx";
@@ -23,6 +23,12 @@ export function ZonePricesInput(): ReactElement {
   );
   const { field, fieldState } = useInput({ source: "priceByZone" });
   const prices: Prices = field.value;
+  const [typedTexts, setTypedTexts] = useState<Record<string, string>>({});
+
+  function changePrice(zone: string, text: string): void {
+    setTypedTexts({ ...typedTexts, [zone]: text });
+    field.onChange({ ...prices, [zone]: parsePrice(text) });
+  }
 
   if (!hallId) {
     return (
@@ -39,10 +45,8 @@ export function ZonePricesInput(): ReactElement {
             key={zone}
             required
             label={zone}
-            defaultValue={prices[zone] ?? ""}
-            onChange={(event) =>
-              field.onChange({ ...prices, [zone]: parsePrice(event.target.value) })
-            }
+            value={typedTexts[zone] ?? prices[zone] ?? ""}
+            onChange={(event) => changePrice(zone, event.target.value)}
             error={fieldState.invalid && !prices[zone]}
             slotProps={{
               htmlInput: { inputMode: "numeric" },

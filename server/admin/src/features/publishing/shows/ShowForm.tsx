@@ -42,7 +42,9 @@ function ShowForm(): ReactElement {
       actions={show && <PublicationButton show={show} />}
       defaultValues={defaultValues}
       secondaryAction={
-        <DeleteRecordButton confirmTitle={translate("publishing.shows.deleteTitle")} />
+        !show?.published && (
+          <DeleteRecordButton confirmTitle={translate("publishing.shows.deleteTitle")} />
+        )
       }
     >
       <Box
@@ -67,7 +69,11 @@ function ShowForm(): ReactElement {
             label={translate("publishing.shows.description")}
             multiline
           />
-          <LocalizedTextInput source="castLine" label={translate("publishing.shows.castLine")} />
+          <LocalizedTextInput
+            source="castLine"
+            label={translate("publishing.shows.castLine")}
+            multiline
+          />
           <FieldRow>
             <NumberInput
               source="durationMin"

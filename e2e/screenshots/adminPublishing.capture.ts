@@ -1,0 +1,81 @@
+import { expect } from "@playwright/test";
+import { describeAdminVariants, test } from "../support/scenarios";
+
+const pages = [
+  { name: "admin-shows", path: "/shows", selector: "main a img" },
+  { name: "admin-show-edit", path: "/shows/kyz-zhibek", selector: "main time" },
+  { name: "admin-cities", path: "/cities", selector: "tbody b" },
+  { name: "admin-city-create", path: "/cities/create", selector: "fieldset input" },
+  { name: "admin-performances", path: "/performances", selector: "tbody time" },
+  {
+    name: "admin-performance",
+    path: "/performances/cherry-orchard-almaty-1/show",
+    selector: "section [role=group]",
+  },
+  {
+    name: "admin-performance-cancelled",
+    path: "/performances/inspector-oral-1/show",
+    selector: "section [role=alert]",
+  },
+  {
+    name: "admin-performance-edit",
+    path: "/performances/kyz-zhibek-almaty-1",
+    selector: "input[inputmode=numeric]",
+  },
+  { name: "admin-staff", path: "/members", selector: "tbody b" },
+  { name: "admin-staff-edit", path: "/members/staff-support", selector: "[role=radiogroup]" },
+];
+
+describeAdminVariants(() => {
+  test("sign-in", async ({ page, openAdmin, capture }) => {
+    await openAdmin(null);
+    await page.getByRole("textbox").fill("saule@example.kz");
+    await capture("admin-sign-in");
+
+    await page.keyboard.press("Enter");
+    await page.locator("[autocomplete=one-time-code]").fill("482915");
+    await page.keyboard.press("Enter");
+    await expect(page.getByRole("textbox")).toHaveAttribute("aria-invalid", "true");
+    await capture("admin-sign-in-wrong-code");
+  });
+
+  for (const { name, path, selector } of pages) {
+    test(name, async ({ page, openAdmin, capture }) => {
+      await openAdmin("admin", path);
+      await expect(page.locator(selector).first()).toBeVisible();
+      await capture(name);
+    });
+  }
+
+  test("schedule changes", async ({ page, openAdmin, capture }) => {
+    const dialogTotals = page.getByRole("dialog").getByRole("group").first();
+    await openAdmin("admin", "/performances/kyz-zhibek-almaty-1/show");
+    await page.getByRole("button", { name: /^(Reschedule|Перенести)$/ }).click();
+    await expect(dialogTotals).toBeVisible();
+    await capture("admin-reschedule");
+
+    await page.keyboard.press("Escape");
+    await page.getByRole("button", { name: /Cancel performance|Отменить показ/ }).click();
+    await expect(dialogTotals).toBeVisible();
+    await capture("admin-cancel");
+  });
+
+  test("audit log", async ({ page, api, signInStaff, openAdmin, capture }) => {
+    const { token } = await signInStaff("admin");
+    const member = await api.get("/staff/members/staff-support", { token });
+    await api.put("/staff/members/staff-support", { token, body: member });
+    const performance = await api.get("/staff/performances/kyz-zhibek-almaty-1", { token });
+    await api.put("/staff/performances/kyz-zhibek-almaty-1", { token, body: performance });
+    await openAdmin("admin", "/audit-entries");
+    await expect(page.locator("tbody b").first()).toBeVisible();
+    await capture("admin-audit-log");
+  });
+
+  test("dark tablet", async ({ page, openAdmin, capture }) => {
+    await page.emulateMedia({ colorScheme: "dark" });
+    await page.setViewportSize({ width: 820, height: 800 });
+    await openAdmin("admin", "/performances");
+    await expect(page.locator("tbody time").first()).toBeVisible();
+    await capture("admin-tablet-dark");
+  });
+});
