@@ -6,7 +6,7 @@ const MINUTE_MS = 60_000;
 export type TicketOrder = Ticket["order"] & {
   id: string;
   performance: OrderPerformance;
-  tickets: Ticket[];
+  tickets: [Ticket, ...Ticket[]];
 };
 
 export type TicketState =
@@ -26,9 +26,9 @@ export function groupTicketsByOrder(tickets: Ticket[]): TicketOrder[] {
   const ordersById = new Map<string, TicketOrder>();
   for (const ticket of tickets) {
     const { orderId: id, performance } = ticket;
-    const order = ordersById.get(id) ?? { ...ticket.order, id, performance, tickets: [] };
-    order.tickets.push(ticket);
-    ordersById.set(id, order);
+    const order = ordersById.get(id);
+    if (order) order.tickets.push(ticket);
+    else ordersById.set(id, { ...ticket.order, id, performance, tickets: [ticket] });
   }
   return [...ordersById.values()];
 }

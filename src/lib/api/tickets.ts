@@ -47,8 +47,13 @@ export function useStoredTickets(): Ticket[] | null {
   return useAppSelector((state) => state.tickets.items);
 }
 
+type TicketsQuery = QueryState<Ticket[]> & {
+  /** The latest download succeeded, and no other is running or waiting for a connection. */
+  isFresh: boolean;
+};
+
 /** The stored tickets with the state of their download. `refetch` does nothing when signed out. */
-export function useTickets(): QueryState<Ticket[]> & { isFetching: boolean } {
+export function useTickets(): TicketsQuery {
   const { items, updatedAt } = useAppSelector((state) => state.tickets);
   const { isSignedIn } = useSession();
   const query = useQuery(useTicketsQueryOptions());
@@ -57,7 +62,7 @@ export function useTickets(): QueryState<Ticket[]> & { isFetching: boolean } {
     dataUpdatedAt: updatedAt,
     error: query.error,
     isError: query.isError && isSignedIn,
-    isFetching: query.isFetching,
+    isFresh: query.isSuccess && query.fetchStatus === "idle",
     refetch: async () => isSignedIn && query.refetch({ cancelRefetch: false }),
   };
 }

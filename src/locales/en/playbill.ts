@@ -1,1 +1,26 @@
-export default {};
+export default {
+  yourCity: "Your city",
+  changeCity: "{{city}}, change city",
+  search: "Search",
+  closeSearch: "Close search",
+  searchPlaceholder: "Title, cast or venue",
+  allDates: "All dates",
+  thisWeekend: "This weekend",
+  cityCount_one: "{{count}} city",
+  cityCount_other: "{{count}} cities",
+  priceCaption: "From",
+  tickets: "Tickets",
+  details: "Details",
+  empty: {
+    cityTitle: "No shows in this city yet — see all cities",
+    festivalTitle: "No shows are announced yet",
+    message: "Mark the shows you want to see here. The festival plans its tours from your wishes.",
+    openWishList: "Open the wish list",
+  },
+  noResults: {
+    title: "Nothing found",
+    message: "Try other words or other dates.",
+    clear: "Clear filters",
+    searchAllCities: "Search all cities",
+  },
+};

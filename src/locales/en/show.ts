@@ -1,1 +1,32 @@
-export default {};
+export default {
+  openPoster: "Open the poster",
+  posterLabel: "Poster of {{title}}",
+  share: "Share",
+  shareFailed: "Couldn't share the link",
+  more: "More",
+  less: "Less",
+  duration: { hours: "{{hours}} h", minutes: "{{minutes}} min" },
+  languages: {
+    kk: "In Kazakh",
+    ru: "In Russian",
+    ky: "In Kyrgyz",
+    en: "In English",
+    wordless: "Without words",
+  },
+  buy: "Buy",
+  chooseSeats: "Choose seats · from {{price}}",
+  priceFrom: "from {{price}}",
+  soldOut: "Sold out",
+  cancelled: "Cancelled",
+  salesOpen: "Sales open {{date}}",
+  movedFrom: "Moved from {{date}}",
+  noDates: {
+    title: "No upcoming dates",
+    message: "Tap Want, and the festival will know to bring this show to your city.",
+  },
+  unavailable: {
+    title: "This show isn't available",
+    message: "It has left the playbill, or the link is incomplete.",
+    openPlaybill: "Open the playbill",
+  },
+};

@@ -1,1 +1,28 @@
-export default {};
+export default {
+  yourCity: "Ваш город",
+  changeCity: "{{city}}, сменить город",
+  search: "Поиск",
+  closeSearch: "Закрыть поиск",
+  searchPlaceholder: "Название, актёр или площадка",
+  allDates: "Все даты",
+  thisWeekend: "В эти выходные",
+  cityCount_one: "{{count}} город",
+  cityCount_few: "{{count}} города",
+  cityCount_many: "{{count}} городов",
+  cityCount_other: "{{count}} города",
+  priceCaption: "От",
+  tickets: "Билеты",
+  details: "Подробнее",
+  empty: {
+    cityTitle: "В этом городе пока нет спектаклей — посмотрите все города",
+    festivalTitle: "Афиша пока не объявлена",
+    message: "Отметьте, что хотите увидеть здесь. Фестиваль планирует гастроли по вашим желаниям.",
+    openWishList: "Открыть список желаний",
+  },
+  noResults: {
+    title: "Ничего не нашлось",
+    message: "Попробуйте другие слова или другие даты.",
+    clear: "Сбросить фильтры",
+    searchAllCities: "Искать во всех городах",
+  },
+};

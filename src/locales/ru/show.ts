@@ -1,1 +1,32 @@
-export default {};
+export default {
+  openPoster: "Открыть постер",
+  posterLabel: "Постер спектакля «{{title}}»",
+  share: "Поделиться",
+  shareFailed: "Не удалось поделиться ссылкой",
+  more: "Ещё",
+  less: "Свернуть",
+  duration: { hours: "{{hours}} ч", minutes: "{{minutes}} мин" },
+  languages: {
+    kk: "На казахском",
+    ru: "На русском",
+    ky: "На кыргызском",
+    en: "На английском",
+    wordless: "Без слов",
+  },
+  buy: "Купить",
+  chooseSeats: "Выбрать места · от {{price}}",
+  priceFrom: "от {{price}}",
+  soldOut: "Билетов нет",
+  cancelled: "Отменён",
+  salesOpen: "Старт продаж {{date}}",
+  movedFrom: "Перенесён с {{date}}",
+  noDates: {
+    title: "Ближайших показов нет",
+    message: "Нажмите «Хочу», и фестиваль узнает, что этот спектакль ждут в вашем городе.",
+  },
+  unavailable: {
+    title: "Спектакль недоступен",
+    message: "Его сняли с афиши, или ссылка неполная.",
+    openPlaybill: "Открыть афишу",
+  },
+};

@@ -1,0 +1,91 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Banner from "@/components/Banner";
+import Button from "@/components/Button";
+import { spacing } from "@/constants/layout";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { useRequireSignIn } from "@/hooks/useRequireSignIn";
+import { useToast } from "@/hooks/useToast";
+import { getEndTime, type TicketOrder } from "@/lib/ticketOrders";
+import { useServices } from "@/services/ServicesContext";
+import { useRefundAvailability } from "../useRefundAvailability";
+import RefundConfirmation from "./RefundConfirmation";
+
+type Props = { order: TicketOrder; canAddToCalendar: boolean };
+
+export default function OrderActions({ order, canAddToCalendar }: Props): ReactElement {
+  const { t } = useTranslation("tickets");
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const showToast = useToast();
+  const requireSignIn = useRequireSignIn();
+  const { calendar } = useServices();
+  const availability = useRefundAvailability(order);
+  const [isConfirmingRefund, setIsConfirmingRefund] = useState(false);
+  const { performance } = order;
+
+  function addToCalendar(): void {
+    const seatLines = order.tickets.map(({ section, row, label }) =>
+      t("seatLine", { section, row, label }),
+    );
+    calendar
+      .openEventForm({
+        title: performance.showTitle,
+        startDate: new Date(performance.startsAt),
+        endDate: new Date(getEndTime(performance)),
+        location: `${performance.venueName}, ${performance.venueAddress}, ${performance.cityName}`,
+        notes: [performance.hallName, ...seatLines].join("\n"),
+      })
+      .catch(() => showToast(t("calendar.failed"), "error"));
+  }
+
+  function contactSupport(): void {
+    requireSignIn(() =>
+      navigation.navigate("NewSupportThread", { topic: "refund", orderId: order.id }),
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.buttons}>
+        {canAddToCalendar && calendar.isAvailable && (
+          <Button
+            variant="secondary"
+            size="compact"
+            label={t("calendar.add")}
+            onPress={addToCalendar}
+            style={styles.button}
+          />
+        )}
+        {availability !== "notApplicable" && (
+          <Button
+            variant={performance.status === "cancelled" ? "primary" : "secondary"}
+            size="compact"
+            label={t("refund.request")}
+            isDisabled={availability !== "allowed" || !isOnline}
+            onPress={() => requireSignIn(() => setIsConfirmingRefund(true))}
+            style={styles.button}
+          />
+        )}
+      </View>
+      {(availability === "deadlinePassed" || availability === "ticketUsed") && (
+        <Banner
+          message={t(`refund.${availability}`)}
+          action={{ label: t("refund.contactSupport"), onPress: contactSupport }}
+        />
+      )}
+      <RefundConfirmation
+        order={order}
+        isVisible={isConfirmingRefund}
+        onClose={() => setIsConfirmingRefund(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  button: { flexGrow: 1, flexBasis: 160 },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Card from "@/components/Card";
+import Divider from "@/components/Divider";
+import Icon from "@/components/Icon";
+import PerformanceTime from "@/components/PerformanceTime";
+import Poster from "@/components/Poster";
+import Text from "@/components/Text";
+import Touchable from "@/components/Touchable";
+import { spacing } from "@/constants/layout";
+import type { OrderPerformance, OrderSeat } from "@/lib/api/generated/types.gen";
+
+type Props = {
+  performance: OrderPerformance;
+  seats: OrderSeat[];
+  badge: ReactNode;
+  isPast?: boolean;
+  onPress: () => void;
+};
+
+export default function OrderCard({
+  performance,
+  seats,
+  badge,
+  isPast = false,
+  onPress,
+}: Props): ReactElement {
+  const { t } = useTranslation("tickets");
+  return (
+    <Touchable onPress={onPress}>
+      <Card>
+        <View style={styles.row}>
+          <Poster url={performance.posterThumbnailUrl} size={72} style={isPast && styles.faded} />
+          <View style={styles.details}>
+            <Text variant="showTitle">{performance.showTitle}</Text>
+            <PerformanceTime performance={performance} />
+            <Text variant="caption" color="textSecondary">
+              {`${performance.venueName}, ${performance.cityName}`}
+            </Text>
+          </View>
+          <Icon name="chevron-right" color="textSecondary" />
+        </View>
+        <Divider />
+        <View style={styles.footer}>
+          <Text variant="bodyStrong">{t("ticketCount", { count: seats.length })}</Text>
+          {badge}
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  details: { flex: 1, gap: 2 },
+  faded: { opacity: 0.55 },
+  footer: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
+});
