@@ -1,4 +1,5 @@
 import type {
+  Order,
   SupportMessageInput,
   SupportThread,
   SupportThreadInput,
@@ -12,6 +13,10 @@ function findThread(state: ApiState, threadId: string | undefined): SupportThrea
 }
 
 export const supportRoutes = [
+  defineViewerRoute<{ items: Order[] }>("GET /me/orders", (_request, state) => ({
+    body: { items: state.purchases.orders },
+  })),
+
   defineViewerRoute<{ items: SupportThread[] }>("GET /support/threads", (_request, state) => ({
     body: { items: state.supportThreads },
   })),

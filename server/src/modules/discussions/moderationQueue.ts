@@ -31,6 +31,16 @@ export async function listModeratedPosts(
     query.userId ? eq(posts.userId, query.userId) : undefined,
     query.q ? containsText(posts.text, query.q) : undefined,
   );
+  const order = [getPageOrder(query, { createdAt: posts.createdAt }), posts.id];
+  // The page is chosen before the joins: joining first took 2 s at 200,000 posts.
+  const page = db
+    .select({ id: posts.id })
+    .from(posts)
+    .where(condition)
+    .orderBy(...order)
+    .limit(query.perPage)
+    .offset(getPageOffset(query))
+    .as("page");
   const openReportCount = db.$count(
     postReports,
     and(eq(postReports.postId, posts.id), isReportOpen),
@@ -43,14 +53,12 @@ export async function listModeratedPosts(
       suspendedAt: postAuthors.suspendedAt,
       openReportCount,
     })
-    .from(posts)
+    .from(page)
+    .innerJoin(posts, eq(posts.id, page.id))
     .innerJoin(shows, eq(shows.id, posts.showId))
     .leftJoin(profiles, eq(profiles.userId, posts.userId))
     .leftJoin(postAuthors, eq(postAuthors.userId, posts.userId))
-    .where(condition)
-    .orderBy(getPageOrder(query, { createdAt: posts.createdAt }), posts.id)
-    .limit(query.perPage)
-    .offset(getPageOffset(query));
+    .orderBy(...order);
   return {
     items: rows.map(({ post, author, suspendedAt, ...details }) => ({
       ...post,

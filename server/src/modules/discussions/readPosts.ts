@@ -1,11 +1,12 @@
-import { and, desc, eq, inArray, isNull, lt, notInArray, or, type SQL } from "drizzle-orm";
+import { and, desc, eq, inArray, isNull, notInArray, or } from "drizzle-orm";
 import type { Queryable } from "../../db/client.ts";
 import { authorBlocks, posts } from "../../db/schema/discussions.ts";
 import { profiles } from "../../db/schema/profiles.ts";
+import { type CursorQuery, formatCursor, isOlderThanCursor } from "../../http/cursor.ts";
 import type { Locale } from "../../lib/locale.ts";
 import { getPublishedShow } from "../catalog/shows.ts";
 import { authorColumns, type AuthorProfile, describeAuthor } from "./describeAuthor.ts";
-import type { Post, PostPage, PostPageQuery } from "./schemas.ts";
+import type { Post, PostPage } from "./schemas.ts";
 
 export type PostRow = typeof posts.$inferSelect;
 
@@ -23,17 +24,6 @@ export function serializePost(post: PostRow, author: AuthorProfile | null, reade
   };
 }
 
-function formatCursor({ createdAt, id }: PostRow): string {
-  return `${createdAt.getTime()}_${id}`;
-}
-
-function isOlderThanCursor(cursor: string): SQL | undefined {
-  const separatorIndex = cursor.indexOf("_");
-  const createdAt = new Date(Number(cursor.slice(0, separatorIndex)));
-  const id = cursor.slice(separatorIndex + 1);
-  return or(lt(posts.createdAt, createdAt), and(eq(posts.createdAt, createdAt), lt(posts.id, id)));
-}
-
 async function listBlockedAuthorIds(db: Queryable, userId: string): Promise<string[]> {
   const blocks = await db.select().from(authorBlocks).where(eq(authorBlocks.userId, userId));
   return blocks.map(({ authorId }) => authorId);
@@ -42,7 +32,7 @@ async function listBlockedAuthorIds(db: Queryable, userId: string): Promise<stri
 /** One page of a show's thread, newest first, without hidden posts and blocked authors. */
 export async function listPosts(
   db: Queryable,
-  { showId, cursor, limit, reader }: PostPageQuery & { showId: string; reader: Reader },
+  { showId, cursor, limit, reader }: CursorQuery & { showId: string; reader: Reader },
 ): Promise<PostPage> {
   await getPublishedShow(db, showId);
   const blockedIds = reader.userId ? await listBlockedAuthorIds(db, reader.userId) : [];
@@ -56,7 +46,7 @@ export async function listPosts(
       and(
         isInThread,
         or(isNull(posts.userId), notInArray(posts.userId, blockedIds)),
-        cursor ? isOlderThanCursor(cursor) : undefined,
+        cursor ? isOlderThanCursor(posts, cursor) : undefined,
       ),
     )
     .orderBy(desc(posts.createdAt), desc(posts.id))

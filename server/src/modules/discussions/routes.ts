@@ -1,3 +1,4 @@
+import { cursorQuerySchema } from "../../http/cursor.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
 import { createListSchema, idParamsSchema } from "../../http/schemas.ts";
 import { acceptPostingRules, getPostingStatus } from "./postAuthors.ts";
@@ -12,7 +13,6 @@ import {
   authorBlockSchema,
   postingStatusSchema,
   postInputSchema,
-  postPageQuerySchema,
   postPageSchema,
   postSchema,
 } from "./schemas.ts";
@@ -26,7 +26,7 @@ export const discussionRoutes = [
     path: "/shows/:id/posts",
     access: "optionalViewer",
     params: idParamsSchema,
-    query: postPageQuerySchema,
+    query: cursorQuerySchema,
     response: { status: 200, schema: postPageSchema },
     handle: ({ context, viewer, params, query, locale }) =>
       listPosts(context.db, {

@@ -25,14 +25,6 @@ export const postPageSchema = z
   .object({ items: z.array(postSchema), total: z.int(), nextCursor: z.string().nullable() })
   .meta({ id: "PostPage" });
 
-export const postPageQuerySchema = z.object({
-  cursor: z
-    .string()
-    .regex(/^\d{1,13}_[\w-]{1,36}$/)
-    .optional(),
-  limit: z.coerce.number().int().min(1).max(100).default(20),
-});
-
 export const postInputSchema = z
   .object({ id: z.guid(), text: createMessageTextSchema(MAX_POST_LENGTH) })
   .meta({ id: "PostInput" });
@@ -88,7 +80,6 @@ export const suspensionSchema = z
 export type Author = z.infer<typeof authorSchema>;
 export type Post = z.infer<typeof postSchema>;
 export type PostPage = z.infer<typeof postPageSchema>;
-export type PostPageQuery = z.infer<typeof postPageQuerySchema>;
 export type PostInput = z.infer<typeof postInputSchema>;
 export type PostingStatus = z.infer<typeof postingStatusSchema>;
 export type AuthorBlock = z.infer<typeof authorBlockSchema>;

@@ -137,7 +137,7 @@ export async function listInboxThreads(
   );
   const rows = await selectThreads(db)
     .where(condition)
-    .orderBy(getPageOrder(query, { updatedAt, status, topic }), id)
+    .orderBy(getPageOrder(query, { updatedAt, status, topic }), desc(updatedAt), id)
     .limit(query.perPage)
     .offset(getPageOffset(query));
   return {

@@ -1,0 +1,36 @@
+import { expect } from "@playwright/test";
+import { answeredThreadId } from "../../server/dev/seed/data/supportThreads";
+import { describeAdminVariants, describeAppVariants, test } from "../support/scenarios";
+
+describeAppVariants(() => {
+  test("support", async ({ page, t, testViewer, openApp, openScreen, capture }) => {
+    await openApp({ city: "almaty", viewer: testViewer });
+    await openScreen("SupportThreads");
+    await expect(page.getByText(t("support:statuses.closed"))).toBeVisible();
+    await capture("support-threads");
+
+    await openScreen("SupportThread", { threadId: answeredThreadId });
+    await expect(page.getByText(t("support:team"))).toBeVisible();
+    await capture("support-thread");
+
+    await openScreen("NewSupportThread", { topic: "refund" });
+    await page.getByRole("button", { name: t("support:form.chooseOrder") }).tap();
+    await expect(page.getByRole("radio").nth(1)).toBeVisible();
+    await capture("support-orders");
+
+    await page.getByRole("radio").nth(1).tap();
+    await capture("support-new");
+  });
+});
+
+describeAdminVariants(() => {
+  test("support inbox", async ({ page, openAdmin, capture }) => {
+    await openAdmin("support", "/support-threads");
+    await expect(page.getByRole("row").nth(1)).toBeVisible();
+    await capture("support-inbox");
+
+    await openAdmin("support", `/support-threads/${answeredThreadId}`);
+    await expect(page.getByRole("textbox")).toBeVisible();
+    await capture("support-reply");
+  });
+});
