@@ -63,17 +63,23 @@ describeAppVariants(() => {
     await capture("payment");
 
     await page.getByLabel(t("back")).last().tap();
-    await expect(page.getByText(t("checkout:outcomes.checking.title"))).toBeVisible();
+    await expect(
+      page.getByRole("heading", { name: t("checkout:outcomes.checking.title") }),
+    ).toBeVisible();
     await capture("payment-checking");
 
     await page.getByRole("button", { name: t("checkout:reopenPage") }).tap();
     await submitPaymentPage(page, "decline");
-    await expect(page.getByText(t("checkout:outcomes.declined.title"))).toBeVisible();
+    await expect(
+      page.getByRole("heading", { name: t("checkout:outcomes.declined.title") }),
+    ).toBeVisible();
     await capture("payment-declined");
 
     await page.getByRole("button", { name: t("retry") }).tap();
     await submitPaymentPage(page, "success");
-    await expect(page.getByText(t("checkout:outcomes.paid.title"))).toBeVisible();
+    await expect(
+      page.getByRole("heading", { name: t("checkout:outcomes.paid.title") }),
+    ).toBeVisible();
     await capture("payment-success");
   });
 });

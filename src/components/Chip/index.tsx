@@ -11,6 +11,7 @@ type Props = {
   label: string;
   onPress: () => void;
   isSelected?: boolean;
+  size?: "regular" | "compact";
   /** A legend dot before the label. */
   dotColor?: string;
   trailingIcon?: IconName;
@@ -21,11 +22,13 @@ export default function Chip({
   label,
   onPress,
   isSelected = false,
+  size = "regular",
   dotColor,
   trailingIcon,
   accessibilityLabel = label,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const isCompact = size === "compact";
   const selectionStyle = isSelected
     ? { backgroundColor: colors.brandTint, borderColor: colors.brand }
     : { backgroundColor: colors.surface, borderColor: colors.border };
@@ -37,10 +40,11 @@ export default function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, selectionStyle]}>
+      <View style={[styles.chip, isCompact && styles.compact, selectionStyle]}>
         {dotColor !== undefined && <View style={[styles.dot, { backgroundColor: dotColor }]} />}
         <Text
-          color={isSelected ? "text" : "textSecondary"}
+          variant={isCompact ? "caption" : "body"}
+          color={isSelected || isCompact ? "text" : "textSecondary"}
           style={{ fontFamily: isSelected ? fonts.bold : fonts.medium }}
         >
           {label}
@@ -62,5 +66,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.pill,
   },
+  compact: { minHeight: 34, gap: 5, paddingHorizontal: 9 },
   dot: { width: 10, height: 10, borderRadius: radii.pill },
 });

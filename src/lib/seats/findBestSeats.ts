@@ -52,25 +52,35 @@ function findAdjacentSeats(
   offer: SeatOffer,
   request: SeatRequest,
 ): HallSeat[] | undefined {
-  const candidates: { seats: HallSeat[]; leavesSingle: boolean; cost: number }[] = [];
+  const candidates: {
+    seats: HallSeat[];
+    wheelchairCount: number;
+    leavesSingle: boolean;
+    cost: number;
+  }[] = [];
   const blocks = layout.sections.flatMap((section) => section.rows.flatMap((row) => row.blocks));
 
   for (const block of blocks) {
     for (let start = 0, end = request.count; end <= block.length; start += 1, end += 1) {
       const seats = block.slice(start, end);
       if (!seats.every((seat) => isEligible(seat, offer, request))) continue;
-      if (request.needsWheelchairSpace && !seats.some((seat) => seat.isWheelchairSpace)) continue;
+      const wheelchairCount = seats.filter((seat) => seat.isWheelchairSpace).length;
+      if (request.needsWheelchairSpace && wheelchairCount === 0) continue;
       candidates.push({
         seats,
+        wheelchairCount,
         leavesSingle: leavesSingleSeat(block, start, end, offer),
         cost: sumOver(seats, (seat) => getSeatCost(layout, seat)),
       });
     }
   }
 
+  // Companions need chairs, so one wheelchair space beats two.
   candidates.sort(
     (first, second) =>
-      Number(first.leavesSingle) - Number(second.leavesSingle) || first.cost - second.cost,
+      first.wheelchairCount - second.wheelchairCount ||
+      Number(first.leavesSingle) - Number(second.leavesSingle) ||
+      first.cost - second.cost,
   );
   return candidates[0]?.seats;
 }

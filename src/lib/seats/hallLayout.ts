@@ -6,10 +6,10 @@ import type { HallSeat } from "@/lib/api/generated/types.gen";
 export const SEAT_PITCH = 30;
 const MAX_NEIGHBOUR_DISTANCE = 45;
 const MAX_TAP_DISTANCE = 24;
-const MIN_MARGIN = 48;
-const MARGIN_SHARE = 0.06;
+const MIN_MARGIN = 56;
+const MARGIN_SHARE = 0.07;
 const MIN_STAGE_DEPTH = 130;
-const STAGE_DEPTH_SHARE = 0.14;
+const STAGE_DEPTH_SHARE = 0.17;
 
 export type Point = { x: number; y: number };
 export type Size = { width: number; height: number };
@@ -23,6 +23,7 @@ export type HallRow = {
   seats: HallSeat[];
   /** `seats` split at each aisle. */
   blocks: HallSeat[][];
+  region: Region;
 };
 
 export type HallSection = { name: string; rows: HallRow[]; region: Region };
@@ -78,6 +79,15 @@ export function containsPoint(region: Region, { x, y }: Point): boolean {
   );
 }
 
+export function intersectsRegion(first: Region, second: Region): boolean {
+  return (
+    first.x <= second.x + second.width &&
+    second.x <= first.x + first.width &&
+    first.y <= second.y + second.height &&
+    second.y <= first.y + first.height
+  );
+}
+
 /** Hermes has no `Map.groupBy`. */
 function groupSeats(seats: HallSeat[], field: "section" | "row"): [string, HallSeat[]][] {
   const groups = new Map<string, HallSeat[]>();
@@ -90,9 +100,9 @@ function groupSeats(seats: HallSeat[], field: "section" | "row"): [string, HallS
 }
 
 function createRow(section: string, name: string, seats: HallSeat[]): HallRow {
-  const { width, height } = getBoundingRegion(seats);
+  const region = getBoundingRegion(seats);
   // A side box runs along the wall.
-  const axis = width >= height ? "x" : "y";
+  const axis = region.width >= region.height ? "x" : "y";
   seats.sort((first, second) => first[axis] - second[axis]);
 
   const blocks: HallSeat[][] = [];
@@ -103,7 +113,7 @@ function createRow(section: string, name: string, seats: HallSeat[]): HallRow {
       block.push(seat);
     else blocks.push([seat]);
   }
-  return { key: JSON.stringify([section, name]), section, name, seats, blocks };
+  return { key: JSON.stringify([section, name]), section, name, seats, blocks, region };
 }
 
 function createSection(name: string, seats: HallSeat[]): HallSection {

@@ -1,37 +1,59 @@
 import {
+  containsPoint,
+  expandRegion,
   getCenter,
+  intersectsRegion,
   SEAT_PITCH,
   type HallLayout,
   type HallRow,
   type HallSection,
   type Point,
+  type Region,
 } from "@/lib/seats/hallLayout";
 import { MIN_SELECTABLE_SCALE } from "./camera";
+import { SEAT_DIAMETER } from "./seatPaths";
 
 const ROW_FONT_SIZE_PT = 9;
 const SECTION_FONT_SIZE_PT = 10.5;
 const MIN_FONT_SIZE = 11;
 const MAX_SECTION_FONT_SIZE = 50;
-const ROW_LINE_HEIGHT = 1.15;
-/** The average advance of a spaced capital letter, in em. */
-const LETTER_WIDTH = 0.8;
+/** In em. */
+const LINE_HEIGHT = 1.15;
+const CHARACTER_WIDTH = 0.7;
 
 /** Centred on its point; `fontSize` is in hall units. */
 export type HallLabel = Point & { text: string; fontSize: number };
+
+function getLabelRegion({ x, y, text, fontSize }: HallLabel): Region {
+  const halfWidth = (text.length * CHARACTER_WIDTH * fontSize) / 2;
+  return expandRegion({ x, y, width: 0, height: 0 }, halfWidth, (fontSize * LINE_HEIGHT) / 2);
+}
+
+function createStageLabel(
+  { width, stageDepth }: HallLayout,
+  text: string,
+  scale: number,
+): HallLabel {
+  const fontSize = Math.min(
+    Math.max(SECTION_FONT_SIZE_PT / scale, stageDepth * 0.1),
+    stageDepth * 0.2,
+  );
+  return { text, fontSize, x: width / 2, y: stageDepth * 0.28 };
+}
 
 function createSectionLabel({ name, rows, region }: HallSection, scale: number): HallLabel {
   const { x } = getCenter(region);
   const fontSize = Math.min(
     Math.max(SECTION_FONT_SIZE_PT / scale, MIN_FONT_SIZE),
-    (region.width + 3 * SEAT_PITCH) / (name.length * LETTER_WIDTH),
+    (region.width + 2 * SEAT_PITCH) / (name.length * CHARACTER_WIDTH),
     MAX_SECTION_FONT_SIZE,
   );
   // In a curved section, the seats under the label are not the topmost ones.
-  const reach = (name.length * LETTER_WIDTH * fontSize) / 2 + SEAT_PITCH;
-  const nearbyYs = rows.flatMap((row) =>
-    row.seats.filter((seat) => Math.abs(seat.x - x) <= reach).map((seat) => seat.y),
+  const reach = (name.length * CHARACTER_WIDTH * fontSize) / 2 + SEAT_PITCH;
+  const nearbySeats = rows.flatMap((row) =>
+    row.seats.filter((seat) => Math.abs(seat.x - x) <= reach),
   );
-  const top = nearbyYs.length > 0 ? Math.min(...nearbyYs) : region.y;
+  const top = nearbySeats.reduce((minY, seat) => Math.min(minY, seat.y), region.y + region.height);
   return { text: name.toUpperCase(), fontSize, x, y: top - SEAT_PITCH - fontSize / 3 };
 }
 
@@ -43,37 +65,47 @@ function listAislePoints({ blocks }: HallRow): Point[] {
   });
 }
 
-function createRowLabels({ rows }: HallSection, layout: HallLayout, scale: number): HallLabel[] {
-  const fontSize = Math.min(Math.max(ROW_FONT_SIZE_PT / scale, MIN_FONT_SIZE), layout.margin / 2);
-  const offset = SEAT_PITCH / 2 + fontSize;
-  const labels: HallLabel[] = [];
-  let previousY = -Infinity;
-
-  for (const row of rows) {
-    const first = row.seats[0];
-    const last = row.seats.at(-1);
-    if (!first || !last) continue;
-    // A zoomed-out hall has no room to label every row.
-    if (Math.abs(first.y - previousY) < fontSize * ROW_LINE_HEIGHT) continue;
-    previousY = first.y;
-
-    const points = [
-      { x: first.x - offset, y: first.y },
-      { x: last.x + offset, y: last.y },
-      ...(scale >= MIN_SELECTABLE_SCALE ? listAislePoints(row) : []),
-    ];
-    labels.push(...points.map((point) => ({ ...point, text: row.name, fontSize })));
-  }
-  return labels;
+/** At both ends of the row and, when zoomed in, in its aisles. */
+function createRowLabels(row: HallRow, fontSize: number, scale: number): HallLabel[] {
+  const first = row.seats[0];
+  const last = row.seats.at(-1);
+  if (!first || !last) return [];
+  const offset = SEAT_PITCH * 0.7 + (row.name.length * CHARACTER_WIDTH * fontSize) / 2;
+  return [
+    { x: first.x - offset, y: first.y },
+    { x: last.x + offset, y: last.y },
+    ...(scale >= MIN_SELECTABLE_SCALE ? listAislePoints(row) : []),
+  ].map((point) => ({ ...point, text: row.name, fontSize }));
 }
 
-/** Sizes the labels to be legible at `scale`. */
+function coversSeat(labelRegion: Region, rows: HallRow[]): boolean {
+  const region = expandRegion(labelRegion, SEAT_DIAMETER / 3);
+  return rows.some(
+    (row) =>
+      intersectsRegion(row.region, region) && row.seats.some((seat) => containsPoint(region, seat)),
+  );
+}
+
+/** Labels that are legible at `scale`. A row label that has no room waits for a closer zoom. */
 export function createHallLabels(
   layout: HallLayout,
-  scale: number,
-): { sections: HallLabel[]; rows: HallLabel[] } {
-  return {
-    sections: layout.sections.map((section) => createSectionLabel(section, scale)),
-    rows: layout.sections.flatMap((section) => createRowLabels(section, layout, scale)),
-  };
+  { scale, region, stageText }: { scale: number; region: Region; stageText: string },
+): HallLabel[] {
+  const labels = [
+    createStageLabel(layout, stageText, scale),
+    ...layout.sections.map((section) => createSectionLabel(section, scale)),
+  ];
+  const labelRegions = labels.map(getLabelRegion);
+  const rows = layout.sections.flatMap((section) => section.rows);
+  const fontSize = Math.min(Math.max(ROW_FONT_SIZE_PT / scale, MIN_FONT_SIZE), layout.margin * 0.4);
+
+  for (const label of rows.flatMap((row) => createRowLabels(row, fontSize, scale))) {
+    if (!containsPoint(region, label)) continue;
+    const labelRegion = getLabelRegion(label);
+    if (labelRegions.some((other) => intersectsRegion(other, labelRegion))) continue;
+    if (coversSeat(labelRegion, rows)) continue;
+    labels.push(label);
+    labelRegions.push(labelRegion);
+  }
+  return labels;
 }

@@ -1,5 +1,5 @@
 import type { HallSeat } from "@/lib/api/generated/types.gen";
-import type { Point } from "@/lib/seats/hallLayout";
+import type { HallLayout, Point } from "@/lib/seats/hallLayout";
 import type { SeatOffer } from "@/lib/seats/seatOffer";
 
 export const SEAT_DIAMETER = 25;
@@ -28,6 +28,13 @@ export function drawWheelchairIcon({ x, y }: Point): string {
   const body = `M${x - 1.8} ${y - 4}v5.5h5.5l2.5 5h1.5M${x - 1.8} ${y - 1.8}h4.5`;
   const wheel = `M${x - 4.4} ${y - 1}a4.7 4.7 0 1 0 6.6 6`;
   return head + body + wheel;
+}
+
+export function drawStage({ width, stageDepth }: HallLayout): string {
+  const stageWidth = width * 0.52;
+  const sideDepth = stageDepth * 0.26;
+  const apron = `q${-stageWidth / 2} ${sideDepth} ${-stageWidth} 0`;
+  return `M${(width - stageWidth) / 2} ${stageDepth * 0.1}h${stageWidth}v${sideDepth}${apron}z`;
 }
 
 export function buildSeatPaths(seats: HallSeat[], offer: SeatOffer): SeatPaths {

@@ -4,6 +4,7 @@ import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import Banner from "@/components/Banner";
 import Button from "@/components/Button";
+import NotificationPermissionPrompt from "@/components/NotificationPermissionPrompt";
 import Screen from "@/components/Screen";
 import StickyAction from "@/components/StickyAction";
 import type { Order } from "@/lib/api/generated/types.gen";
@@ -50,6 +51,7 @@ export default function PaidResult({ order }: Props): ReactElement {
     >
       <OutcomeHeader outcome="paid" isAnnounced={isFocused} />
       <Banner tone="warning" icon="award" message={t("voteRaised")} />
+      <NotificationPermissionPrompt />
       <OrderSummary order={order} />
       <OrderNumber order={order} />
     </Screen>

@@ -65,6 +65,7 @@ export default function BestSeatsForm({
       <Text variant="bodyStrong">{t("best.price")}</Text>
       <View style={styles.chips}>
         <Chip
+          size="compact"
           label={t("best.anyPrice")}
           isSelected={request.priceKzt === null}
           onPress={() => updateRequest({ priceKzt: null })}

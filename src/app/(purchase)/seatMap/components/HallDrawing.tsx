@@ -12,6 +12,7 @@ import {
 import type { SeatOffer } from "@/lib/seats/seatOffer";
 import { getVisibleRegion, MIN_SELECTABLE_SCALE, type Camera } from "../camera";
 import { createHallLabels } from "../hallLabels";
+import { drawStage } from "../seatPaths";
 import { useSeatColors } from "../useSeatColors";
 import HallLayer from "./HallLayer";
 import MapLabel from "./MapLabel";
@@ -54,31 +55,18 @@ function HallDrawing({ layout, offer, priceFilter, camera, viewport }: Props): R
             !seat.isWheelchairSpace &&
             offer.getStatus(seat) === "free",
         );
-  const labels = createHallLabels(layout, camera.scale);
-  const { width, stageDepth } = layout;
+  const labels = createHallLabels(layout, { scale: camera.scale, region, stageText: t("stage") });
 
   return (
     <HallLayer region={region} resolution={camera.scale} backgroundColor={colors.surface}>
-      <Path
-        d={`M${width * 0.24} ${stageDepth * 0.1}h${width * 0.52}v${stageDepth * 0.26}q${-width * 0.26} ${stageDepth * 0.26} ${-width * 0.52} 0z`}
-        fill={colors.surfaceMuted}
-      />
-      <MapLabel
-        x={width / 2}
-        y={stageDepth * 0.27}
-        text={t("stage")}
-        fontSize={stageDepth * 0.17}
-        color={colors.textSecondary}
-      />
-      {[...labels.sections, ...labels.rows.filter((label) => containsPoint(region, label))].map(
-        (label) => (
-          <MapLabel
-            key={`${label.x}:${label.y}:${label.text}`}
-            {...label}
-            color={colors.textSecondary}
-          />
-        ),
-      )}
+      <Path d={drawStage(layout)} fill={colors.surfaceMuted} />
+      {labels.map((label) => (
+        <MapLabel
+          key={`${label.x}:${label.y}:${label.text}`}
+          {...label}
+          color={colors.textSecondary}
+        />
+      ))}
       <SeatShapes seats={seats} offer={offer} priceFilter={priceFilter} />
       {numberedSeats.map(({ seatId, label, x, y }) => (
         <MapLabel

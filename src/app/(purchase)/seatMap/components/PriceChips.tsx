@@ -18,6 +18,7 @@ export default function PriceChips({ offer, value, onChange }: Props): ReactElem
       {offer.prices.map((priceKzt) => (
         <Chip
           key={priceKzt}
+          size="compact"
           label={formatKzt(priceKzt)}
           dotColor={getPriceColor(seatColors, offer, priceKzt)}
           isSelected={priceKzt === value}

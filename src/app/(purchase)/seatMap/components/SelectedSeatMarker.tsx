@@ -1,18 +1,18 @@
 import { memo, type ReactElement } from "react";
-import { Circle, Path } from "react-native-svg";
+import { Path, Rect } from "react-native-svg";
 import { useTheme } from "@/hooks/useTheme";
-import type { Point } from "@/lib/seats/hallLayout";
+import type { HallSeat } from "@/lib/api/generated/types.gen";
 import HallLayer from "./HallLayer";
 
 const RADIUS = 15.5;
 const MIN_RADIUS_PT = 6;
 
-type Props = { seat: Point; scale: number };
+type Props = { seat: HallSeat; scale: number };
 
 /** Has a layer of its own, so a selection change repaints a few pixels and not the hall. */
 function SelectedSeatMarker({ seat, scale }: Props): ReactElement {
   const { colors } = useTheme();
-  const { x, y } = seat;
+  const { x, y, isWheelchairSpace } = seat;
   const radius = Math.max(RADIUS, MIN_RADIUS_PT / scale);
   const unit = radius / 8;
 
@@ -21,10 +21,12 @@ function SelectedSeatMarker({ seat, scale }: Props): ReactElement {
       region={{ x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius }}
       resolution={scale}
     >
-      <Circle
-        cx={x}
-        cy={y}
-        r={7.4 * unit}
+      <Rect
+        x={x - 7.5 * unit}
+        y={y - 7.5 * unit}
+        width={15 * unit}
+        height={15 * unit}
+        rx={(isWheelchairSpace ? 2 : 7.5) * unit}
         fill={colors.text}
         stroke={colors.surface}
         strokeWidth={0.8 * unit}

@@ -50,6 +50,7 @@ export default function SelectionBar({ selection, offer, holdRequest }: Props): 
               {seats.map((seat) => (
                 <Chip
                   key={seat.seatId}
+                  size="compact"
                   label={t("seatShort", seat)}
                   accessibilityLabel={t("removeSeat", { seat: t("seat", seat) })}
                   trailingIcon="x"
