@@ -451,8 +451,8 @@ CREATE INDEX `orders_performance` ON `orders` (`performance_id`,`status`);--> st
 CREATE INDEX `orders_expiry` ON `orders` (`status`,`expires_at`);--> statement-breakpoint
 CREATE INDEX `orders_created_at` ON `orders` (`created_at`);--> statement-breakpoint
 CREATE INDEX `payments_next_check_at` ON `payments` (`next_check_at`);--> statement-breakpoint
-CREATE INDEX `payments_captured_at` ON `payments` (`captured_at`);--> statement-breakpoint
-CREATE INDEX `refunds_completed_at` ON `refunds` (`completed_at`);--> statement-breakpoint
+CREATE INDEX `payments_captured_at` ON `payments` (`captured_at`,`amount_kzt`);--> statement-breakpoint
+CREATE INDEX `refunds_completed_at` ON `refunds` (`completed_at`,`amount_kzt`);--> statement-breakpoint
 CREATE INDEX `tickets_performance` ON `tickets` (`performance_id`,`status`);--> statement-breakpoint
 CREATE INDEX `holds_user` ON `holds` (`user_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `performance_seats_on_sale` ON `performance_seats` (`is_on_sale`,`performance_id`);--> statement-breakpoint
