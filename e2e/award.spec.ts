@@ -1,6 +1,9 @@
 import { expect } from "@playwright/test";
 import { test } from "./support/fixtures";
 
+// The admin test replaces the current season.
+test.use({ serverName: "award" });
+
 test("shows the ranking after an offline start", async ({ page, openApp, setOffline }) => {
   await openApp({ city: "almaty" });
   await page.getByRole("tab", { name: "Award" }).tap();
@@ -16,7 +19,7 @@ test("shows the ranking after an offline start", async ({ page, openApp, setOffl
 });
 
 test.describe("admin", () => {
-  test.use({ serverName: "award", viewport: { width: 1280, height: 800 }, timezoneId: "UTC" });
+  test.use({ viewport: { width: 1280, height: 800 }, timezoneId: "UTC" });
 
   test("a season created and closed by staff gives its winner's voter an award", async ({
     page,

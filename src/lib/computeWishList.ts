@@ -1,5 +1,6 @@
 import type { Performance, Show, VoteTotal } from "./api/generated/types.gen";
 import { rankItems, type Ranked } from "./computeRankings";
+import { isUpcoming } from "./performances";
 
 type Catalog = { shows: Show[]; performances: Performance[]; totals: VoteTotal[] };
 
@@ -11,12 +12,7 @@ export function computeWishList(
 ): Ranked<Show>[] {
   const scheduledShowIds = new Set(
     performances
-      .filter(
-        (performance) =>
-          performance.cityId === cityId &&
-          performance.status !== "cancelled" &&
-          Date.parse(performance.startsAt) > nowMs,
-      )
+      .filter((performance) => performance.cityId === cityId && isUpcoming(performance, nowMs))
       .map(({ showId }) => showId),
   );
   return rankItems(

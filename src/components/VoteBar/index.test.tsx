@@ -2,7 +2,7 @@ import { createVote } from "@dev/apiServer/fixtures/votes";
 import { createErrorResponse } from "@dev/apiServer/route";
 import { completeSignIn } from "@dev/testing/completeSignIn";
 import { renderApp } from "@dev/testing/renderApp";
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor, within } from "@testing-library/react-native";
 
 async function renderShow(options = {}) {
   const app = await renderApp({
@@ -126,7 +126,7 @@ it("disables voting while offline", async () => {
   await app.setOnline(false);
 
   expect(screen.getByRole("button", { name: "Want" })).toBeDisabled();
-  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  expect(within(screen.getByLabelText("Your vote")).getByText("You're offline")).toBeOnTheScreen();
 });
 
 it("shows the server's message when the vote is rejected", async () => {

@@ -50,7 +50,7 @@ export default function VoteBar({ showId }: Props): ReactElement {
   }
 
   return (
-    <View style={styles.container}>
+    <View role="group" aria-label={t("yourVote")} style={styles.container}>
       <View style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
         {voteLevels.map((level) => (
           <LevelSegment

@@ -1,4 +1,5 @@
 export default {
+  yourVote: "Your vote",
   levels: { want: "Want", with_ticket: "With ticket", attended: "Attended" },
   hints: {
     none: "Tap Want to vote for this show.",

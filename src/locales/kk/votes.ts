@@ -1,4 +1,5 @@
 export default {
+  yourVote: "Сіздің дауысыңыз",
   levels: { want: "Қалаймын", with_ticket: "Билетпен", attended: "Көрдім" },
   hints: {
     none: "Дауыс беру үшін «Қалаймын» дегенді басыңыз.",

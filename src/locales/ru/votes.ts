@@ -1,4 +1,5 @@
 export default {
+  yourVote: "Ваш голос",
   levels: { want: "Хочу", with_ticket: "С билетом", attended: "Посетил(а)" },
   hints: {
     none: "Нажмите «Хочу», чтобы отдать голос.",

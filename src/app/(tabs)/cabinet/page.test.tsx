@@ -1,3 +1,4 @@
+import { createNotification } from "@dev/apiServer/fixtures/notifications";
 import { createPrompts } from "@dev/apiServer/fixtures/rewards";
 import { createSupportThread } from "@dev/apiServer/fixtures/support";
 import { createVote } from "@dev/apiServer/fixtures/votes";
@@ -86,6 +87,12 @@ it("counts unread support replies", async () => {
   await renderCabinet({ supportThreads: [createSupportThread({ hasUnreadReply: true })] });
 
   expect(await screen.findByRole("button", { name: "Support, 1 reply" })).toBeOnTheScreen();
+});
+
+it("announces unread notifications on the bell", async () => {
+  await renderCabinet({ notifications: [createNotification()] });
+
+  expect(await screen.findByRole("button", { name: "Notifications, 1 unread" })).toBeOnTheScreen();
 });
 
 describe("post-show prompts", () => {

@@ -9,6 +9,7 @@ import { useRefetchOnFocus } from "@/hooks/useRefetchOnFocus";
 import { useSession } from "@/hooks/useSession";
 import { useMyAwards } from "@/lib/api/awards";
 import { combineQueries } from "@/lib/api/combineQueries";
+import { useInbox, useUnreadNotificationCount } from "@/lib/api/notifications";
 import { useProfile } from "@/lib/api/profile";
 import { usePrompts } from "@/lib/api/prompts";
 import { useBadges } from "@/lib/api/rewards";
@@ -36,16 +37,18 @@ function ViewerCabinet({ navigation }: TabPageProps<"Cabinet">): ReactElement {
     awards: useMyAwards(),
     votes: useMyVotes(),
   });
-  const unreadCount = 0 as number;
-  useRefetchOnFocus(query.refetch);
-  useRefetchOnFocus(useSupportThreads().refetch);
+  const unreadCount = useUnreadNotificationCount();
+  const unreadSources = combineQueries({ inbox: useInbox(), threads: useSupportThreads() });
+  const refetchAll = (): Promise<unknown> =>
+    Promise.all([query.refetch(), unreadSources.refetch()]);
+  useRefetchOnFocus(refetchAll);
 
   const displayName = profile.data?.displayName;
   return (
     <TabScreen
       title={displayName || t("common:screens.Cabinet")}
       eyebrow={displayName ? t("common:screens.Cabinet") : profile.data?.email}
-      onRefresh={query.refetch}
+      onRefresh={refetchAll}
       rightAction={
         <IconButton
           icon="bell"
