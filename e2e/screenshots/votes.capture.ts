@@ -43,6 +43,34 @@ describeAppVariants(() => {
     await capture("my-votes");
   });
 
+  test("new viewer", async ({ page, t, openApp, openScreen, signInViewer, capture }) => {
+    await openApp({ city: "all", viewer: await signInViewer() });
+    await page.getByRole("tab", { name: t("screens.Cabinet") }).tap();
+    await expect(page.getByText(t("cabinet:badges.critic.title"))).toBeVisible();
+    await capture("cabinet-new");
+
+    for (const [screenName, textKey, name] of [
+      ["PointsHistory", "cabinet:points.emptyTitle", "points-history-empty"],
+      ["MyVotes", "votes:myVotes.emptyTitle", "my-votes-empty"],
+      ["WishList", "votes:wishList.noCityTitle", "wish-list-no-city"],
+    ] as const) {
+      await openScreen(screenName);
+      await expect(page.getByText(t(textKey))).toBeVisible();
+      await capture(name);
+    }
+  });
+
+  test("cabinet with an award", async ({ page, t, openApp, server, testViewer, capture }) => {
+    const award = { seasonId: "past-season", seasonTitle: "2026", showTitle: "Абай" };
+    await page.route(`${server.apiUrl}/me/awards`, (route) =>
+      route.fulfill({ json: { items: [award] } }),
+    );
+    await openApp({ city: "almaty", viewer: testViewer });
+    await page.getByRole("tab", { name: t("screens.Cabinet") }).tap();
+    await page.getByText(award.showTitle, { exact: true }).scrollIntoViewIfNeeded();
+    await capture("cabinet-award");
+  });
+
   test("guest cabinet", async ({ page, t, openApp, capture }) => {
     await openApp({ city: "almaty" });
     await page.getByRole("tab", { name: t("screens.Cabinet") }).tap();

@@ -6,11 +6,11 @@ import Icon from "@/components/Icon";
 import Poster from "@/components/Poster";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
-import VoteLevelBadge from "@/components/VoteLevelBadge";
 import { spacing } from "@/constants/layout";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { City, Show, Vote } from "@/lib/api/generated/types.gen";
 import { formatLocalDate } from "@/lib/formatDate";
+import VoteLevelBadge from "./VoteLevelBadge";
 
 type Props = { vote: Vote; show: Show; city: City | undefined };
 

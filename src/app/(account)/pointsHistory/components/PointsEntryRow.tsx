@@ -31,8 +31,9 @@ export default function PointsEntryRow({ entry }: Props): ReactElement {
       <Medallion icon={reasonIcons[entry.reason]} size={44} isMuted={isReversal} />
       <View style={styles.details}>
         <Text variant="bodyStrong">{t(`points.reasons.${entry.reason}`)}</Text>
+        {entry.showTitle ? <Text variant="caption">{entry.showTitle}</Text> : null}
         <Text variant="caption" color="textSecondary">
-          {entry.showTitle ? `${entry.showTitle} · ${date}` : date}
+          {date}
         </Text>
       </View>
       <Text variant="section" color={isReversal ? "textSecondary" : "success"}>

@@ -68,7 +68,7 @@ export default function WishButton({ show, state }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: { minWidth: 72, alignItems: "center", gap: 2 },
+  button: { alignItems: "center", gap: 2 },
   disc: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -3,12 +3,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Card from "@/components/Card";
+import Medallion from "@/components/Medallion";
 import Poster from "@/components/Poster";
 import ScoreBar from "@/components/ScoreBar";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
-import VoteLevelBadge from "@/components/VoteLevelBadge";
-import { spacing } from "@/constants/layout";
+import { MIN_TOUCH_SIZE, spacing } from "@/constants/layout";
+import { voteLevelIcons } from "@/constants/voteLevels";
 import { useCities } from "@/lib/api/catalog";
 import type { Show, Vote } from "@/lib/api/generated/types.gen";
 import WishButton from "./WishButton";
@@ -40,7 +41,7 @@ export default function WishRow({
         onPress={() => navigation.navigate("Show", { showId: show.id })}
         style={styles.show}
       >
-        <Poster url={show.posterThumbnailUrl} size={64} />
+        <Poster url={show.posterThumbnailUrl} size={56} />
         <View style={styles.details}>
           <Text variant="showTitle" style={styles.title}>
             {show.title}
@@ -54,17 +55,30 @@ export default function WishRow({
               {t("wishList.votedElsewhere", { city: voteCity.name })}
             </Text>
           )}
-          {vote && vote.level !== "want" && <VoteLevelBadge vote={vote} />}
         </View>
       </Touchable>
-      {(!vote || vote.level === "want") && (
-        // The key stops a recycled row from carrying another show's pending request.
-        <WishButton
-          key={show.id}
-          show={show}
-          state={!vote ? "none" : isVotedElsewhere ? "elsewhere" : "here"}
-        />
-      )}
+      <View style={styles.action}>
+        {vote && vote.level !== "want" ? (
+          <>
+            <Medallion icon={voteLevelIcons[vote.level]} size={MIN_TOUCH_SIZE} isMuted />
+            <Text
+              variant="captionStrong"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={1.3}
+            >
+              {t(`levels.${vote.level}`)}
+            </Text>
+          </>
+        ) : (
+          // The key stops a recycled row from carrying another show's pending request.
+          <WishButton
+            key={show.id}
+            show={show}
+            state={!vote ? "none" : isVotedElsewhere ? "elsewhere" : "here"}
+          />
+        )}
+      </View>
     </Card>
   );
 }
@@ -73,5 +87,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", padding: spacing.md, gap: spacing.sm },
   show: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md },
   details: { flex: 1, gap: spacing.xs },
+  action: { minWidth: 76, alignItems: "center", gap: 2 },
   title: { fontSize: 17, lineHeight: 22 },
 });

@@ -7,8 +7,14 @@ import Poster from "@/components/Poster";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { CARD_PADDING, radii, spacing } from "@/constants/layout";
-import { useTheme } from "@/hooks/useTheme";
 import type { Show } from "@/lib/api/generated/types.gen";
+
+/** Dark enough behind the caption for a contrast of 4.5:1 on a white poster. */
+const SCRIM_COLORS = [
+  "rgba(14, 17, 24, 0)",
+  "rgba(14, 17, 24, 0.74)",
+  "rgba(14, 17, 24, 0.9)",
+] as const;
 
 type Props = {
   label: string;
@@ -18,7 +24,6 @@ type Props = {
 };
 
 export default function FeaturedShow({ label, title, show }: Props): ReactElement {
-  const { colors } = useTheme();
   const navigation = useNavigation();
   return (
     <Touchable
@@ -28,11 +33,7 @@ export default function FeaturedShow({ label, title, show }: Props): ReactElemen
       style={styles.card}
     >
       <Poster url={show?.posterUrl} style={styles.poster} />
-      <LinearGradient
-        colors={["transparent", colors.overlay, colors.overlay]}
-        locations={[0, 0.55, 1]}
-        style={styles.caption}
-      >
+      <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.45, 1]} style={styles.caption}>
         <View style={styles.labelRow}>
           <Icon name="award" size={15} color="brandLight" />
           <Text variant="captionStrong" color="brandLight" style={styles.label}>
