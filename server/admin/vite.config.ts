@@ -1,9 +1,10 @@
 import react from "@vitejs/plugin-react";
 import { defineConfig } from "vite";
+import { createScannerWorkerPlugins } from "./scanner/workerPlugins.ts";
 
 export default defineConfig({
   base: "/admin/",
-  plugins: [react()],
+  plugins: [react(), createScannerWorkerPlugins()],
   build: {
     // Inlined assets would need data: sources in the Content-Security-Policy.
     assetsInlineLimit: 0,

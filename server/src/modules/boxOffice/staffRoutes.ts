@@ -1,6 +1,9 @@
 import { defineRoute } from "../../http/defineRoute.ts";
 import { createPageSchema } from "../../http/pagination.ts";
 import { createListSchema, idParamsSchema } from "../../http/schemas.ts";
+import { getHall } from "../catalog/halls.ts";
+import { getPerformanceDetails } from "../catalog/performanceDetails.ts";
+import { hallSchema } from "../catalog/schemas.ts";
 import { listBoxOfficeSeats } from "./listBoxOfficeSeats.ts";
 import { refundOrder, resendTickets } from "./orderActions.ts";
 import { getStaffOrder } from "./readOrders.ts";
@@ -22,6 +25,19 @@ const orderReaderRoles = [...boxOfficeRoles, "support"] as const;
 const seatSelectionFormat = { type: "json", maxBytes: 512 * 1024 } as const;
 
 export const boxOfficeRoutes = [
+  defineRoute({
+    operationId: "getBoxOfficeHall",
+    summary: "The seating plan of a performance",
+    method: "get",
+    path: "/staff/performances/:id/hall",
+    access: boxOfficeRoles,
+    params: idParamsSchema,
+    response: { status: 200, schema: hallSchema },
+    async handle({ context, params, locale }) {
+      const { performance } = await getPerformanceDetails(context.db, params.id);
+      return getHall(context.db, performance.hallId, locale);
+    },
+  }),
   defineRoute({
     operationId: "listBoxOfficeSeats",
     summary: "The seats of a performance that are not free, with their orders",

@@ -1,7 +1,13 @@
 import ConfirmationNumberOutlined from "@mui/icons-material/ConfirmationNumberOutlined";
 import ReceiptLongOutlined from "@mui/icons-material/ReceiptLongOutlined";
 import type { Feature } from "../feature.ts";
-import { messages } from "./messages.ts";
+import { en } from "./locales/en.ts";
+import { ru } from "./locales/ru.ts";
+import { OrderList } from "./orders/OrderList.tsx";
+import { OrderPage } from "./orders/OrderPage.tsx";
+import { boxOfficeRoles, orderReaderRoles } from "./roles.ts";
+import { BoxOfficeList } from "./seats/BoxOfficeList.tsx";
+import { BoxOfficePage } from "./seats/BoxOfficePage.tsx";
 
 export const boxOfficeFeature: Feature = {
   menuItems: [
@@ -10,7 +16,7 @@ export const boxOfficeFeature: Feature = {
       label: "boxOffice.menu.boxOffice",
       icon: ConfirmationNumberOutlined,
       path: "/box-office",
-      roles: ["admin", "box_office"],
+      roles: boxOfficeRoles,
       homeForRoles: ["box_office"],
     },
     {
@@ -18,8 +24,14 @@ export const boxOfficeFeature: Feature = {
       label: "boxOffice.menu.orders",
       icon: ReceiptLongOutlined,
       path: "/orders",
-      roles: ["admin", "box_office", "support"],
+      roles: orderReaderRoles,
     },
   ],
-  messages,
+  // The order page takes the `edit` route, whose path is `/orders/:id`.
+  resources: [{ name: "orders", list: OrderList, edit: OrderPage, roles: orderReaderRoles }],
+  routes: [
+    { path: "/box-office", element: <BoxOfficeList />, roles: boxOfficeRoles },
+    { path: "/box-office/:id", element: <BoxOfficePage />, roles: boxOfficeRoles },
+  ],
+  messages: { ru, en },
 };

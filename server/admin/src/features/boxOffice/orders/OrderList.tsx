@@ -1,0 +1,133 @@
+import ReceiptLongOutlined from "@mui/icons-material/ReceiptLongOutlined";
+import { Box, Typography } from "@mui/material";
+import type { ReactElement, ReactNode } from "react";
+import { DataTable, SearchInput, SelectInput, useTranslate } from "react-admin";
+import type { StaffOrderSummary } from "../../../api/generated/types.gen.ts";
+import { EmptyState } from "../../../components/EmptyState.tsx";
+import { ListPage } from "../../../components/ListPage.tsx";
+import { Money } from "../../../components/Money.tsx";
+import { ShowTitle } from "../../../components/ShowTitle.tsx";
+import { formatLocalTime, formatVenueTime } from "../../../lib/formatTime.ts";
+import { OrderNotices } from "./OrderNotices.tsx";
+import { OrderStatusChip } from "./OrderStatusChip.tsx";
+
+const Column = DataTable.Col<StaffOrderSummary>;
+const statusChoices = [
+  "paid",
+  "pending",
+  "refund_requested",
+  "refund_overdue",
+  "refunded",
+  "failed",
+  "expired",
+].map((id) => ({ id, name: `boxOffice.orders.statuses.${id}` }));
+const kindChoices = ["purchase", "invitation"].map((id) => ({
+  id,
+  name: `boxOffice.orders.kinds.${id}`,
+}));
+
+function CaptionedCell({
+  caption,
+  children,
+}: {
+  caption: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <>
+      {children}
+      <Typography variant="caption" color="textSecondary" component="p" whiteSpace="nowrap">
+        {caption}
+      </Typography>
+    </>
+  );
+}
+
+export function OrderList(): ReactElement {
+  const translate = useTranslate();
+  const filters = [
+    <SearchInput
+      key="q"
+      source="q"
+      placeholder={translate("boxOffice.orders.search")}
+      sx={{ minWidth: { sm: 320 } }}
+      alwaysOn
+    />,
+    <SelectInput
+      key="status"
+      source="status"
+      label="boxOffice.orders.status"
+      choices={statusChoices}
+      alwaysOn
+    />,
+    <SelectInput
+      key="kind"
+      source="kind"
+      label="boxOffice.orders.kind"
+      choices={kindChoices}
+      alwaysOn
+    />,
+  ];
+  const emptyState = (
+    <EmptyState
+      icon={ReceiptLongOutlined}
+      title={translate("boxOffice.orders.emptyTitle")}
+      description={translate("boxOffice.orders.emptyDescription")}
+    />
+  );
+
+  return (
+    <ListPage
+      title={translate("boxOffice.menu.orders")}
+      subtitle={translate("boxOffice.orders.subtitle")}
+      filters={filters}
+      sort={{ field: "createdAt", order: "DESC" }}
+      empty={emptyState}
+    >
+      <OrderNotices />
+      <DataTable bulkActionButtons={false} rowClick={(id) => `/orders/${id}`} empty={emptyState}>
+        <Column
+          source="createdAt"
+          label="boxOffice.orders.number"
+          render={(order) => (
+            <CaptionedCell caption={formatLocalTime(order.createdAt)}>
+              <Box component="b" whiteSpace="nowrap">
+                {order.number}
+              </Box>
+            </CaptionedCell>
+          )}
+        />
+        <Column
+          label="boxOffice.orders.viewer"
+          sx={{ overflowWrap: "anywhere", minWidth: 160 }}
+          render={(order) => order.email ?? translate("boxOffice.orders.deletedAccount")}
+        />
+        <Column
+          label="boxOffice.orders.performance"
+          render={({ performance }) => (
+            <CaptionedCell
+              caption={`${formatVenueTime(performance.startsAt)} · ${performance.cityName}`}
+            >
+              <ShowTitle>{performance.showTitle}</ShowTitle>
+            </CaptionedCell>
+          )}
+        />
+        <Column
+          label="boxOffice.orders.total"
+          align="right"
+          render={(order) => (
+            <CaptionedCell
+              caption={translate("boxOffice.seatCount", { smart_count: order.seats.length })}
+            >
+              <Money amountKzt={order.totalKzt} />
+            </CaptionedCell>
+          )}
+        />
+        <Column
+          label="boxOffice.orders.status"
+          render={(order) => <OrderStatusChip order={order} />}
+        />
+      </DataTable>
+    </ListPage>
+  );
+}

@@ -1,0 +1,25 @@
+import { Typography } from "@mui/material";
+import type { ReactElement } from "react";
+import { useTranslate } from "react-admin";
+import type { LiveSeat } from "./liveSeat.ts";
+
+const MAX_LISTED_SEAT_COUNT = 6;
+
+export function SeatList({ seats }: { seats: LiveSeat[] }): ReactElement {
+  const translate = useTranslate();
+  const hiddenSeatCount = seats.length - MAX_LISTED_SEAT_COUNT;
+  return (
+    <div>
+      {seats.slice(0, MAX_LISTED_SEAT_COUNT).map(({ seatId, section, row, label }) => (
+        <Typography key={seatId} fontWeight={500} sx={{ overflowWrap: "anywhere" }}>
+          {translate("seatMap.seat", { section, row, label })}
+        </Typography>
+      ))}
+      {hiddenSeatCount > 0 && (
+        <Typography color="textSecondary">
+          {translate("boxOffice.seats.moreSeats", { count: hiddenSeatCount })}
+        </Typography>
+      )}
+    </div>
+  );
+}
