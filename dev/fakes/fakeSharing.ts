@@ -17,6 +17,10 @@ export function createFakeSharing(
     shareLink: async (link) => void sharing.sharedLinks.push(link),
     sharePdf: async (document) => void sharing.sharedDocuments.push(document),
     printPdf: async (document) => void sharing.printedDocuments.push(document),
+    async deletePdfFiles() {
+      sharing.sharedDocuments = [];
+      sharing.printedDocuments = [];
+    },
     readAssetAsBase64,
   };
   return sharing;

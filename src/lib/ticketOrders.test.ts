@@ -79,3 +79,13 @@ it("reports an order as valid while one of its tickets is unused", () => {
 
   expect(getOrderState(order, startTime)).toBe("valid");
 });
+
+it("sorts an order's tickets by seat number", () => {
+  const tickets = ["12a", "9", "12"].flatMap((label) =>
+    createTickets({ seatCount: 1, ticket: { label } }),
+  );
+
+  const [order] = groupTicketsByOrder(tickets);
+
+  expect(order.tickets.map(({ label }) => label)).toEqual(["9", "12", "12a"]);
+});

@@ -22,9 +22,15 @@ export type TicketState =
 
 export type RefundAvailability = "allowed" | "deadlinePassed" | "ticketUsed" | "notApplicable";
 
+function compareSeats(left: Ticket, right: Ticket): number {
+  const getSeatKey = ({ section, row, label }: Ticket): string => `${section} ${row} ${label}`;
+  return getSeatKey(left).localeCompare(getSeatKey(right), undefined, { numeric: true });
+}
+
+/** Each order's tickets are sorted by seat. */
 export function groupTicketsByOrder(tickets: Ticket[]): TicketOrder[] {
   const ordersById = new Map<string, TicketOrder>();
-  for (const ticket of tickets) {
+  for (const ticket of [...tickets].sort(compareSeats)) {
     const { orderId: id, performance } = ticket;
     const order = ordersById.get(id);
     if (order) order.tickets.push(ticket);

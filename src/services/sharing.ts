@@ -1,5 +1,5 @@
 import { Asset } from "expo-asset";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Platform, Share } from "react-native";
@@ -11,6 +11,8 @@ export type SharingService = {
   shareLink: (link: SharedLink) => Promise<void>;
   sharePdf: (document: PdfDocument) => Promise<void>;
   printPdf: (document: PdfDocument) => Promise<void>;
+  /** Deletes the PDF files, which hold working QR codes. */
+  deletePdfFiles: () => Promise<void>;
   /** The print engine cannot load the app's files, so a document embeds its fonts. */
   readAssetAsBase64: (assetId: number) => Promise<string>;
 };
@@ -18,9 +20,15 @@ export type SharingService = {
 const A4_SIZE = { width: 595, height: 842 };
 const IOS_PRINT_CANCELLED_CODE = "ERR_PRINT_INCOMPLETE";
 
+function getPdfDirectory(): Directory {
+  return new Directory(Paths.cache, "tickets");
+}
+
 async function createPdfFile({ html, fileName }: PdfDocument): Promise<File> {
   const file = new File((await printToFileAsync({ html, ...A4_SIZE })).uri);
-  const namedFile = new File(Paths.cache, fileName);
+  const directory = getPdfDirectory();
+  directory.create({ idempotent: true });
+  const namedFile = new File(directory, fileName);
   await file.move(namedFile, { overwrite: true });
   return namedFile;
 }
@@ -43,6 +51,11 @@ export const systemSharing: SharingService = {
     await printAsync({ uri }).catch((error: { code?: string }) => {
       if (error.code !== IOS_PRINT_CANCELLED_CODE) throw error;
     });
+  },
+
+  async deletePdfFiles() {
+    const directory = getPdfDirectory();
+    if (directory.exists) directory.delete();
   },
 
   async readAssetAsBase64(assetId) {

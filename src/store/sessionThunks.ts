@@ -37,6 +37,7 @@ export function signOut(): AppThunk {
     // Every clean-up of private data belongs in this list; one failure does not stop the others.
     await Promise.allSettled([
       services.tokenStorage.deleteToken(),
+      services.sharing.deletePdfFiles(),
       erasePrivateStorage(),
       services.pushService.unregister(),
     ]);

@@ -5,23 +5,26 @@ import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
   type PersistedClient,
+  type Persister,
 } from "@tanstack/react-query-persist-client";
 import { storageKeys } from "@/lib/storage/storage";
 
 const MAX_AGE_MS = 180 * 24 * 60 * 60 * 1000;
 
-const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
-  key: storageKeys.queryCache,
-  throttleTime: 100,
-  serialize: serializeWithoutErrors,
-});
+function createPersister(): Persister {
+  return createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: storageKeys.queryCache,
+    throttleTime: 100,
+    serialize: serializeWithoutErrors,
+  });
+}
 
 /** Loads the stored queries and marks them stale, so each refetches when a screen shows it. */
 export async function restoreQueries(queryClient: QueryClient): Promise<void> {
   await persistQueryClientRestore({
     queryClient,
-    persister,
+    persister: createPersister(),
     maxAge: MAX_AGE_MS,
     // Otherwise a restored query that no screen shows is collected after five minutes.
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
@@ -33,7 +36,7 @@ export async function restoreQueries(queryClient: QueryClient): Promise<void> {
 export function startPersistingQueries(queryClient: QueryClient): () => void {
   return persistQueryClientSubscribe({
     queryClient,
-    persister,
+    persister: createPersister(),
     dehydrateOptions: {
       // The default skips a query whose refetch failed, which would lose its cached data.
       shouldDehydrateQuery: (query) =>

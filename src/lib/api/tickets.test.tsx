@@ -71,6 +71,15 @@ it("erases tickets on sign-out", async () => {
   expect(await readStorageText()).not.toContain("K7M4-9212");
 });
 
+it("deletes exported PDF files on sign-out", async () => {
+  const app = await renderWithStoredTickets();
+  await app.services.sharing.sharePdf({ html: "", fileName: "Sahna-K7M4-9212.pdf" });
+
+  await act(() => app.store.dispatch(signOut()));
+
+  expect(app.services.sharing.sharedDocuments).toEqual([]);
+});
+
 it("discards a download that finishes after sign-out", async () => {
   const app = await renderWithStoredTickets();
   app.server.override("GET /me/tickets", { body: { items: createTickets() } });

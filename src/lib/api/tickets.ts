@@ -48,7 +48,7 @@ export function useStoredTickets(): Ticket[] | null {
 }
 
 type TicketsQuery = QueryState<Ticket[]> & {
-  /** The latest download succeeded, and no other is running or waiting for a connection. */
+  /** A download succeeded since the caller mounted, and no other is running or paused. */
   isFresh: boolean;
 };
 
@@ -62,7 +62,7 @@ export function useTickets(): TicketsQuery {
     dataUpdatedAt: updatedAt,
     error: query.error,
     isError: query.isError && isSignedIn,
-    isFresh: query.isSuccess && query.fetchStatus === "idle",
+    isFresh: query.isFetchedAfterMount && query.isSuccess && query.fetchStatus === "idle",
     refetch: async () => isSignedIn && query.refetch({ cancelRefetch: false }),
   };
 }

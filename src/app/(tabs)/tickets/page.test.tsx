@@ -12,12 +12,11 @@ function renderTickets(tickets) {
   });
 }
 
-function addOrderBeingChecked(app) {
+function addOrderBeingChecked(app, serverStatus = "pending") {
   const seats = createTickets({ seatCount: 1 });
   const order = { id: "order-1", status: "pending", performance: seats[0].performance, seats };
-  app.server.override("GET /orders/:id", { body: order });
+  app.server.override("GET /orders/:id", { body: { ...order, status: serverStatus } });
   act(() => void app.store.dispatch(recordPaymentStart({ holdId: "hold-1", order })));
-  return order;
 }
 
 it("asks a guest to sign in", async () => {
@@ -74,7 +73,7 @@ it("replaces an order being checked with its tickets once it is paid", async () 
   await screen.findByText("No tickets yet");
   app.server.state.tickets = createTickets();
 
-  addOrderBeingChecked(app).status = "paid";
+  addOrderBeingChecked(app, "paid");
 
   expect(await screen.findByText("Valid")).toBeOnTheScreen();
   expect(screen.queryByText("Checking payment")).toBeNull();

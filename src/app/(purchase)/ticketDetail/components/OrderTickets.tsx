@@ -65,7 +65,7 @@ export default function OrderTickets({ order, initialTicketId }: Props): ReactEl
           <TicketCard key={item.id} ticket={item} state={getTicketState(item, now)} />
         ))}
       </TicketPager>
-      <OrderFacts order={order} ticket={ticket} />
+      <OrderFacts order={order} />
       <OrderActions order={order} canAddToCalendar={isUsable} />
       {isUsable && <TicketActions ticket={ticket} pdf={{ exportPdf, isBusy }} />}
     </>

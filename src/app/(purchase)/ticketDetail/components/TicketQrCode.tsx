@@ -40,7 +40,12 @@ export default function TicketQrCode({ ticket }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: "center", gap: spacing.xs, paddingBottom: CARD_PADDING },
+  container: {
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: CARD_PADDING,
+  },
   // White in both themes: scanners expect dark modules on a light ground.
   quietZone: { padding: QUIET_ZONE, borderRadius: radii.lg, backgroundColor: "white" },
   code: { marginTop: spacing.xs, letterSpacing: 2 },

@@ -1,6 +1,6 @@
 import { useNavigation, useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import EmptyState from "@/components/EmptyState";
@@ -50,6 +50,10 @@ export default function ShowList({
   const listRef = useRef<FlashListRef<ShowGroup>>(null);
   useScrollToTop(listRef);
 
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [dateFilter, searchText]);
+
   const isInCity = (performance: Performance): boolean =>
     cityId === ALL_CITIES || performance.cityId === cityId;
   const cityPerformances = performances.filter(
@@ -86,8 +90,6 @@ export default function ShowList({
         <DateChips performances={cityPerformances} value={dateFilter} onChange={setDateFilter} />
       </View>
       <FlashList
-        // New results start from the top.
-        key={`${dateFilter} ${searchText}`}
         ref={listRef}
         data={groups}
         keyExtractor={({ show }) => show.id}
