@@ -20,7 +20,10 @@ jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
-jest.mock("expo-localization", () => ({ useLocales: jest.fn(() => [{ languageCode: "en" }]) }));
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ languageCode: "en" }],
+  useLocales: jest.fn(() => [{ languageCode: "en" }]),
+}));
 jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
   useFonts: () => [true, null],

@@ -1,0 +1,85 @@
+import { expect } from "@playwright/test";
+import { describeAppVariants, test } from "../support/scenarios";
+
+describeAppVariants(() => {
+  test("viewer settings", async ({
+    page,
+    t,
+    testViewer,
+    openApp,
+    openScreen,
+    setOffline,
+    capture,
+  }) => {
+    const closeSheet = () => page.getByRole("button", { name: t("close"), exact: true }).tap();
+    await openApp({ city: "almaty", viewer: testViewer });
+    await openScreen("Settings");
+    await expect(page.getByText(testViewer.email)).toBeVisible();
+    await capture("settings");
+
+    await page.getByRole("button", { name: new RegExp(`^${t("settings:name.label")},`) }).tap();
+    await capture("settings-name");
+    await closeSheet();
+
+    await page.getByRole("button", { name: new RegExp(`^${t("settings:language.label")},`) }).tap();
+    await capture("settings-language");
+    await closeSheet();
+
+    await page.getByText(/^Sahna \d/).scrollIntoViewIfNeeded();
+    await capture("settings-end");
+
+    await setOffline(true);
+    await page.getByRole("button", { name: t("settings:reset.label") }).tap();
+    await expect(page.getByText(t("settings:reset.offlineWarning"))).toBeVisible();
+    await capture("settings-reset-offline");
+  });
+
+  test("delete account", async ({ page, t, testViewer, openApp, openScreen, capture }) => {
+    await openApp({ city: "almaty", viewer: testViewer });
+    await openScreen("DeleteAccount");
+    await expect(page.getByText(t("settings:deletion.ticketsTitle"))).toBeVisible();
+    await capture("delete-account");
+
+    await page.getByRole("switch").tap();
+    await page.getByRole("button", { name: t("settings:deletion.action") }).tap();
+    await capture("delete-account-confirm");
+  });
+
+  test("notifications", async ({ page, t, testViewer, openApp, openScreen, capture }) => {
+    await openApp({ city: "almaty", viewer: testViewer });
+    await openScreen("Notifications");
+    await expect(page.getByText(t("notifications:inbox.markAllRead"))).toBeVisible();
+    await capture("inbox");
+
+    await openScreen("NotificationSettings");
+    await expect(page.getByText(t("notifications:prompt.title"))).toBeVisible();
+    await capture("notification-settings");
+
+    await page.evaluate(() => (window.sahnaFakes.pushService.state.requestResult = "denied"));
+    await page.getByRole("button", { name: t("notifications:prompt.action") }).tap();
+    await expect(page.getByText(t("notifications:denied.action"))).toBeVisible();
+    await capture("notification-settings-denied");
+  });
+
+  test("a new viewer", async ({ page, t, signInViewer, openApp, openScreen, capture }) => {
+    await openApp({ city: "almaty", viewer: await signInViewer(), path: "/playbill/the-seagull" });
+    await page.getByRole("button", { name: t("notifications:seatAlert.off") }).tap();
+    await expect(page.getByText(t("notifications:seatAlert.on"), { exact: true })).toBeVisible();
+    await capture("seat-alert-on");
+
+    await openScreen("Notifications");
+    await expect(page.getByText(t("notifications:inbox.emptyTitle"))).toBeVisible();
+    await capture("inbox-empty");
+  });
+
+  test("a guest", async ({ page, t, openApp, openScreen, capture }) => {
+    await openApp({ city: "almaty" });
+    await openScreen("Settings");
+    await expect(page.getByText(t("settings:account.guest"))).toBeVisible();
+    await capture("settings-guest");
+
+    await openScreen("NotificationSettings");
+    await expect(page.getByText(t("notifications:settings.signedOutTitle"))).toBeVisible();
+    await capture("notification-settings-guest");
+  });
+});
