@@ -33,6 +33,8 @@ describe("loadConfig", () => {
     ["JWT_SECRET", "x".repeat(31)],
     ["PUBLIC_URL", "http://sahna.example.kz"],
     ["PUBLIC_URL", "sahna"],
+    ["APPLE_TEAM_ID", "ABCDE12345.kz.sahna.app"],
+    ["ANDROID_CERT_FINGERPRINTS", Array(20).fill("AB").join(":")],
     ["FREEDOM_PAY_URL", "http://127.0.0.1.example.kz"],
   ])("refuses %s=%s", (name, value) => {
     expect(() => loadConfig({ ...environment, [name]: value })).toThrow(name);

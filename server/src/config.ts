@@ -16,6 +16,15 @@ const listSchema = z
   .string()
   .transform((value) => value.split(",").map((item) => item.trim()))
   .default([]);
+const appleTeamIdSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z\d]{10}$/, "must be 10 letters or digits");
+const fingerprintSchema = z
+  .string()
+  .toUpperCase()
+  .regex(/^[A-F\d]{2}(:[A-F\d]{2}){31}$/, "must be 32 hexadecimal pairs separated by colons");
 
 export const databaseEnvironmentSchema = z.object({ DATABASE_URL: z.url({ protocol: /^mysql$/ }) });
 
@@ -40,8 +49,8 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   METRICS_HOST: z.string().default("127.0.0.1"),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   APP_BUNDLE_ID: z.string().default("kz.sahna.app"),
-  APPLE_TEAM_ID: z.string().optional(),
-  ANDROID_CERT_FINGERPRINTS: listSchema,
+  APPLE_TEAM_ID: appleTeamIdSchema.optional(),
+  ANDROID_CERT_FINGERPRINTS: listSchema.pipe(z.array(fingerprintSchema)),
   APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
   GOOGLE_PLAY_URL: z.url({ protocol: /^https$/ }).optional(),
   ORGANISER_NAME: z.string().default("Sahna"),

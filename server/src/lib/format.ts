@@ -20,7 +20,12 @@ const kztFormat = new Intl.NumberFormat("ru-KZ", {
 // A zone conversion goes through Intl and is slow, and the same few times recur in every response.
 const formattedTimes = new LRUCache<string, string>({ max: 20_000 });
 
-function formatInZone(instant: Date, timeZone: string, pattern: string, locale: Locale): string {
+export function formatInZone(
+  instant: Date,
+  timeZone: string,
+  pattern: string,
+  locale: Locale,
+): string {
   const key = `${instant.getTime()} ${timeZone} ${pattern} ${locale}`;
   let text = formattedTimes.get(key);
   if (text === undefined) {
