@@ -75,7 +75,7 @@ export const payments = mysqlTable(
   },
   (table) => [
     index("payments_next_check_at").on(table.nextCheckAt),
-    index("payments_captured_at").on(table.capturedAt),
+    index("payments_captured_at").on(table.capturedAt, table.amountKzt),
   ],
 );
 
@@ -98,7 +98,7 @@ export const refunds = mysqlTable(
     requestedAt: instantColumn().notNull(),
     completedAt: instantColumn(),
   },
-  (table) => [index("refunds_completed_at").on(table.completedAt)],
+  (table) => [index("refunds_completed_at").on(table.completedAt, table.amountKzt)],
 );
 
 export const tickets = mysqlTable(
