@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslate } from "react-admin";
 import { EmptyState } from "./EmptyState.tsx";
 
-type Props = { error: Error | null | undefined; onRetry: () => unknown };
+type Props = { error: { message: string } | null | undefined; onRetry: () => unknown };
 
 export function ErrorState({ error, onRetry }: Props): ReactElement {
   const translate = useTranslate();
