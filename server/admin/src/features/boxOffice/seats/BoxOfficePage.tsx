@@ -38,7 +38,9 @@ export function BoxOfficePage(): ReactElement {
     refetchInterval: REFRESH_INTERVAL_MS,
   });
   const [selectedSeatIds, setSelectedSeatIds] = useState<ReadonlySet<string>>(new Set());
-  const [performance, hall, takenSeats] = [performanceQuery.data, hallQuery.data, seatsQuery.data];
+  const performance = performanceQuery.data;
+  const hall = hallQuery.data;
+  const takenSeats = seatsQuery.data;
   const seats = useMemo(
     () => hall && takenSeats && createLiveSeats(hall.seats, takenSeats.items),
     [hall, takenSeats],
