@@ -9,7 +9,7 @@ export function FieldRow({ children }: { children: ReactNode }): ReactElement {
         display: "grid",
         alignItems: "start",
         columnGap: 1.5,
-        gridTemplateColumns: "repeat(auto-fit, minmax(180px, 1fr))",
+        gridTemplateColumns: "repeat(auto-fit, minmax(160px, 1fr))",
       }}
     >
       {children}

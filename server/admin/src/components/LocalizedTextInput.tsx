@@ -33,7 +33,7 @@ export function LocalizedTextInput({
         sx={{
           display: "grid",
           columnGap: 1.5,
-          gridTemplateColumns: multiline ? "1fr" : "repeat(auto-fit, minmax(180px, 1fr))",
+          gridTemplateColumns: multiline ? "1fr" : "repeat(auto-fit, minmax(160px, 1fr))",
         }}
       >
         {contentLocales.map((locale, index) => (

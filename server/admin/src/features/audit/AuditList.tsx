@@ -24,13 +24,13 @@ const Column = DataTable.Col<AuditEntry>;
 const actionChoices = Object.keys(actionNames).map((id) => ({ id, name: `audit.actions.${id}` }));
 
 const filters = [
-  <SearchInput key="q" source="q" alwaysOn />,
+  <SearchInput key="q" source="q" sx={{ width: 200 }} alwaysOn />,
   <AutocompleteInput
     key="action"
     source="action"
     label="audit.action"
     choices={actionChoices}
-    sx={{ minWidth: 220 }}
+    sx={{ minWidth: 200 }}
     alwaysOn
   />,
   <ReferenceInput
