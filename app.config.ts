@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withEntitlementsPlist } from "expo/config-plugins";
 
 const APPLICATION_ID = "kz.sahna.app";
 const IMAGE_DIRECTORY = "./src/assets/images";
@@ -34,6 +35,9 @@ const config: ExpoConfig = {
     googleServicesFile: googleServicesPlist,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -77,4 +81,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-notifications always asks for remote push, and Sahna's notifications are all local.
+export default withEntitlementsPlist(config, (entitlementsConfig) => {
+  delete entitlementsConfig.modResults["aps-environment"];
+  return entitlementsConfig;
+});
