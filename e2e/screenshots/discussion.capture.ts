@@ -37,6 +37,7 @@ describeAppVariants(() => {
     await expect(page.getByText(t("discussion:actions.blocked"))).toBeVisible();
     await openScreen("BlockedAuthors");
     await expect(page.getByText(t("discussion:blocks.hint"))).toBeVisible();
+    await expect(page.getByText(t("discussion:actions.blocked"))).toBeHidden();
     await capture("blocked-authors");
   });
 

@@ -1,10 +1,9 @@
 import { Box, Button, Stack, Typography } from "@mui/material";
-import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
-import { useRefresh, useTranslate } from "react-admin";
+import { useGetOne, useRefresh, useTranslate } from "react-admin";
 import { useParams } from "react-router-dom";
-import { getStaffSupportThreadOptions } from "../../api/generated/@tanstack/react-query.gen.ts";
 import { closeSupportThread } from "../../api/generated/sdk.gen.ts";
+import type { StaffSupportThread } from "../../api/generated/types.gen.ts";
 import { ConfirmDialog } from "../../components/ConfirmDialog.tsx";
 import { ErrorState } from "../../components/ErrorState.tsx";
 import { LoadingState } from "../../components/LoadingState.tsx";
@@ -47,10 +46,11 @@ export function ThreadPage(): ReactElement {
     data: thread,
     error,
     refetch,
-  } = useQuery({
-    ...getStaffSupportThreadOptions({ path: { id } }),
-    refetchInterval: THREAD_POLL_INTERVAL_MS,
-  });
+  } = useGetOne<StaffSupportThread>(
+    "support-threads",
+    { id },
+    { refetchInterval: THREAD_POLL_INTERVAL_MS },
+  );
   if (!thread) return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
 
   const { viewer } = thread;
