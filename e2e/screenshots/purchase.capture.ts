@@ -8,6 +8,7 @@ import {
   selectSeats,
   submitPaymentPage,
 } from "../support/purchaseSteps";
+import { createOrder } from "../support/purchases";
 import { describeAppVariants, test } from "../support/scenarios";
 
 const PERFORMANCE_ID = "kyz-zhibek-almaty-1";
@@ -46,6 +47,45 @@ describeAppVariants(() => {
     await page.getByRole("button", { name: t("seatMap:showList") }).tap();
     await page.getByRole("button", { expanded: false, name: /·|,/ }).nth(1).tap();
     await capture("seat-list");
+  });
+
+  test("provider down inside 72 hours", async ({
+    page,
+    t,
+    api,
+    signInViewer,
+    setPaymentFaults,
+    openApp,
+    openScreen,
+    capture,
+  }) => {
+    const performanceId = "seagull-almaty-1";
+    await openApp({ city: "almaty", viewer: await signInViewer() });
+    await openScreen("SeatMap", { performanceId });
+    await selectSeats(page, await loadSeatMap(api, performanceId), 1);
+    await setPaymentFaults({ create: "unavailable" });
+    await continueToCheckout(page);
+    await setPaymentFaults({});
+    await expect(page.getByText(t("checkout:orderFailed"))).toBeVisible();
+    await capture("checkout-provider-down");
+
+    await page.getByRole("button", { name: t("retry") }).tap();
+    await expect(page.getByText(t("checkout:refund.closed"))).toBeVisible();
+    await capture("checkout-no-refund");
+  });
+
+  test("held seats", async ({ page, api, signInViewer, openApp, openScreen, capture }) => {
+    const seatMap = await loadSeatMap(api, PERFORMANCE_ID);
+    await openApp({ city: "almaty" });
+    await openScreen("SeatMap", { performanceId: PERFORMANCE_ID });
+    const seatIds = (await selectSeats(page, seatMap, 2)).map((seat) => seat.seatId);
+    await createOrder(api, {
+      viewer: await signInViewer(),
+      performanceId: PERFORMANCE_ID,
+      seatIds,
+    });
+    await expect(page.getByRole("alert")).toBeVisible();
+    await capture("seat-map-seats-taken");
   });
 
   test("purchase", async ({ page, t, api, signInViewer, openApp, openScreen, capture }) => {

@@ -1,5 +1,5 @@
 export default {
-  heldFor: "Орындар сізге сақталып тұр",
+  heldFor: "Орындарыңыз броньда",
   holdEnded: "Бронь уақыты аяқталды",
   chooseAgain: "Орындарды қайта таңдау",
   ticketCount_one: "{{count}} билет",

@@ -3,7 +3,9 @@ import { useTranslation } from "react-i18next";
 import type { StackPageProps } from "@/app/navigation";
 import Banner from "@/components/Banner";
 import Button from "@/components/Button";
+import Card from "@/components/Card";
 import EmptyState from "@/components/EmptyState";
+import IconRow from "@/components/IconRow";
 import OfflineBanner from "@/components/OfflineBanner";
 import Screen from "@/components/Screen";
 import Skeleton from "@/components/Skeleton";
@@ -11,6 +13,7 @@ import StepIndicator from "@/components/StepIndicator";
 import StickyAction from "@/components/StickyAction";
 import { radii } from "@/constants/layout";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { useNow } from "@/hooks/useNow";
 import { useRequireSignIn } from "@/hooks/useRequireSignIn";
 import { getErrorMessage } from "@/lib/api/errors";
 import { isHoldUnusable, useCreateOrder } from "@/lib/api/orders";
@@ -37,6 +40,8 @@ export default function CheckoutPage({
   const secondsLeft = useHoldSecondsLeft(hold);
   const { mutate: createOrder, data: order, error: orderError } = useCreateOrder();
   const payment = useStartPayment();
+  const now = useNow(1000);
+  const isRefundable = order !== undefined && now <= Date.parse(order.performance.refundDeadline);
   const error = payment.error ?? orderError;
   const canPay = secondsLeft > 0 && !isHoldUnusable(error);
 
@@ -83,8 +88,20 @@ export default function CheckoutPage({
       ) : (
         <HoldBanner secondsLeft={secondsLeft} />
       )}
+      {order && !isRefundable && (
+        <Card>
+          <IconRow
+            icon="alert-triangle"
+            iconColor="price"
+            text={t("refund.closed")}
+            description={t("refund.closedHint")}
+          />
+        </Card>
+      )}
       {order && <OrderSummary order={order} />}
-      {order && <PurchaseTerms refundDeadline={order.performance.refundDeadline} />}
+      {order && (
+        <PurchaseTerms refundDeadline={isRefundable ? order.performance.refundDeadline : null} />
+      )}
       {orderError && canPay && (
         <EmptyState
           icon="credit-card"

@@ -65,17 +65,19 @@ function listAislePoints({ blocks }: HallRow): Point[] {
   });
 }
 
-/** At both ends of the row and, when zoomed in, in its aisles. */
-function createRowLabels(row: HallRow, fontSize: number, scale: number): HallLabel[] {
+/** The possible positions of each label: both ends of the row and, when zoomed in, its aisles. */
+function listRowLabelPositions(row: HallRow, fontSize: number, scale: number): Point[][] {
   const first = row.seats[0];
   const last = row.seats.at(-1);
   if (!first || !last) return [];
   const offset = SEAT_PITCH * 0.7 + (row.name.length * CHARACTER_WIDTH * fontSize) / 2;
+  // The second offset clears a next row that is one seat longer.
+  const offsets = [offset, offset + SEAT_PITCH];
   return [
-    { x: first.x - offset, y: first.y },
-    { x: last.x + offset, y: last.y },
-    ...(scale >= MIN_SELECTABLE_SCALE ? listAislePoints(row) : []),
-  ].map((point) => ({ ...point, text: row.name, fontSize }));
+    offsets.map((distance) => ({ x: first.x - distance, y: first.y })),
+    offsets.map((distance) => ({ x: last.x + distance, y: last.y })),
+    ...(scale >= MIN_SELECTABLE_SCALE ? listAislePoints(row).map((point) => [point]) : []),
+  ];
 }
 
 function coversSeat(labelRegion: Region, rows: HallRow[]): boolean {
@@ -99,13 +101,21 @@ export function createHallLabels(
   const rows = layout.sections.flatMap((section) => section.rows);
   const fontSize = Math.min(Math.max(ROW_FONT_SIZE_PT / scale, MIN_FONT_SIZE), layout.margin * 0.4);
 
-  for (const label of rows.flatMap((row) => createRowLabels(row, fontSize, scale))) {
-    if (!containsPoint(region, label)) continue;
+  function coversLabel(label: HallLabel): boolean {
     const labelRegion = getLabelRegion(label);
-    if (labelRegions.some((other) => intersectsRegion(other, labelRegion))) continue;
-    if (coversSeat(labelRegion, rows)) continue;
-    labels.push(label);
-    labelRegions.push(labelRegion);
+    return labelRegions.some((other) => intersectsRegion(other, labelRegion));
+  }
+
+  for (const row of rows) {
+    for (const positions of listRowLabelPositions(row, fontSize, scale)) {
+      const label = positions
+        .filter((point) => containsPoint(region, point))
+        .map((point) => ({ ...point, text: row.name, fontSize }))
+        .find((candidate) => !coversSeat(getLabelRegion(candidate), rows));
+      if (!label || coversLabel(label)) continue;
+      labels.push(label);
+      labelRegions.push(getLabelRegion(label));
+    }
   }
   return labels;
 }

@@ -9,6 +9,7 @@ import {
   getRetryAfterSeconds,
 } from "@/lib/api/errors";
 import { useCreateHold } from "@/lib/api/seats";
+import type { HallLayout } from "@/lib/seats/hallLayout";
 import type { SeatSelection } from "./useSeatSelection";
 
 export type HoldRequest = {
@@ -26,7 +27,7 @@ function isSeatConflict(error: Error): boolean {
   return getErrorCode(error) === "seat_unavailable";
 }
 
-export function useHoldRequest(performanceId: string): HoldRequest {
+export function useHoldRequest(performanceId: string, layout: HallLayout): HoldRequest {
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
   const { mutate: createHold, isPending, error } = useCreateHold(performanceId);
@@ -42,14 +43,13 @@ export function useHoldRequest(performanceId: string): HoldRequest {
       );
     }
 
+    // In the hall's order, not the order of the taps: Checkout and the tickets keep it.
+    const seatIds = layout.seats.filter((seat) => seats.includes(seat)).map((seat) => seat.seatId);
     requireSignIn(() =>
-      createHold(
-        seats.map((seat) => seat.seatId),
-        {
-          onSuccess: (hold) => navigation.navigate("Checkout", { holdId: hold.id }),
-          onError: handleError,
-        },
-      ),
+      createHold(seatIds, {
+        onSuccess: (hold) => navigation.navigate("Checkout", { holdId: hold.id }),
+        onError: handleError,
+      }),
     );
   }
 

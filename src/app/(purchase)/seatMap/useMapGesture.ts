@@ -25,6 +25,21 @@ type Options = {
   onTapHall: (point: Point) => void;
 };
 
+type Tap = Point & { time: number; zoomsIn: boolean };
+
+function createTap({ x, y }: Point, scale: number): Tap {
+  "worklet";
+  return { x, y, time: Date.now(), zoomsIn: scale < MIN_SELECTABLE_SCALE };
+}
+
+function isSecondTap(previous: Tap, tap: Tap): boolean {
+  "worklet";
+  return (
+    tap.time - previous.time < DOUBLE_TAP_INTERVAL_MS &&
+    Math.hypot(tap.x - previous.x, tap.y - previous.y) < MAX_TAP_MOVEMENT
+  );
+}
+
 /** Pinch, pan, tap and double tap, all handled on the UI thread. */
 export function useMapGesture({
   hall,
@@ -33,7 +48,7 @@ export function useMapGesture({
   onTapHall,
 }: Options): SimultaneousGesture {
   const { x, y, scale, getCamera, setCamera, animateCamera, reportRest } = control;
-  const previousTap = useSharedValue({ x: 0, y: 0, time: 0, didZoomIn: false });
+  const previousTap = useSharedValue<Tap>({ x: 0, y: 0, time: 0, zoomsIn: false });
 
   function moveCamera(from: Point, to: Point, nextScale: number): void {
     "worklet";
@@ -45,16 +60,13 @@ export function useMapGesture({
   function handleTap(point: Point): void {
     "worklet";
     const previous = previousTap.get();
-    const time = Date.now();
-    const isDoubleTap =
-      time - previous.time < DOUBLE_TAP_INTERVAL_MS &&
-      Math.hypot(point.x - previous.x, point.y - previous.y) < MAX_TAP_MOVEMENT;
-    if (isDoubleTap && previous.didZoomIn) return;
+    const tap = createTap(point, scale.get());
+    const isDoubleTap = isSecondTap(previous, tap);
+    if (isDoubleTap && previous.zoomsIn) return;
 
     const hallPoint = toHallPoint(getCamera(), point);
-    const didZoomIn = scale.get() < MIN_SELECTABLE_SCALE;
-    previousTap.set({ ...point, time, didZoomIn });
-    if (didZoomIn)
+    previousTap.set(tap);
+    if (tap.zoomsIn)
       return animateCamera(createCenteredCamera(hall, viewport, hallPoint, TAP_ZOOM_SCALE));
 
     // The second tap of a double tap toggles the seat back.
@@ -97,12 +109,12 @@ export function useMapGesture({
       );
     });
 
-  const tap = Gesture.Tap()
+  const tapGesture = Gesture.Tap()
     .withTestId("seat-map-tap")
     .maxDistance(MAX_TAP_MOVEMENT)
     .onEnd((event, isSuccessful) => {
       if (isSuccessful) handleTap({ x: event.x, y: event.y });
     });
 
-  return Gesture.Simultaneous(pinch, pan, tap);
+  return Gesture.Simultaneous(pinch, pan, tapGesture);
 }

@@ -6,32 +6,26 @@ import IconRow from "@/components/IconRow";
 import LegalLinks from "@/components/LegalLinks";
 import Text from "@/components/Text";
 import { useLanguage } from "@/hooks/useLanguage";
-import { useNow } from "@/hooks/useNow";
 import { formatVenueDate } from "@/lib/formatDate";
 
-type Props = { refundDeadline: string };
+type Props = {
+  /** Null once it has passed. */
+  refundDeadline: string | null;
+};
 
 export default function PurchaseTerms({ refundDeadline }: Props): ReactElement {
   const { t } = useTranslation("checkout");
   const language = useLanguage();
-  const isRefundable = useNow(1000) <= Date.parse(refundDeadline);
 
   return (
     <>
       <Card>
-        {isRefundable ? (
+        {refundDeadline && (
           <IconRow
             icon="rotate-ccw"
             iconColor="success"
             text={t("refund.until", { date: formatVenueDate(refundDeadline, language) })}
             description={t("refund.untilHint")}
-          />
-        ) : (
-          <IconRow
-            icon="alert-triangle"
-            iconColor="price"
-            text={t("refund.closed")}
-            description={t("refund.closedHint")}
           />
         )}
         <IconRow

@@ -116,7 +116,7 @@ export default function HallCanvas({
         </View>
       </GestureDetector>
       {isZoomed && (
-        <View style={[styles.fitButton, { borderColor: colors.border }]}>
+        <View style={[styles.fitButton, { borderColor: colors.borderStrong }]}>
           <IconButton
             icon="minimize-2"
             variant="surface"

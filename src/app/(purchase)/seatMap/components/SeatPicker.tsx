@@ -57,7 +57,7 @@ export default function SeatPicker({ performance, hall, seatStates, banner }: Pr
     () => createSeatOffer({ seats: layout.seats, priceByZone, seatStates, ownHold }),
     [layout, priceByZone, seatStates, ownHold],
   );
-  const holdRequest = useHoldRequest(performanceId);
+  const holdRequest = useHoldRequest(performanceId, layout);
   const removesTakenSeats =
     isFocused && !holdRequest.isPending && !holdRequest.isUnconfirmed && !orderBeingChecked;
   const selection = useSeatSelection({ performanceId, layout, offer, removesTakenSeats });
