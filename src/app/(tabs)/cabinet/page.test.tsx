@@ -123,7 +123,7 @@ describe("post-show prompts", () => {
 
     await app.user.press(screen.getByRole("button", { name: /^Dismiss/ }));
 
-    await waitFor(() => expect(screen.queryByText("How was Kyz Zhibek?")).toBeNull());
+    await waitFor(() => expect(screen.queryByText("How was Kyz Zhibek?")).not.toBeOnTheScreen());
     expect(app.server.state.prompts).toEqual([]);
   });
 });
