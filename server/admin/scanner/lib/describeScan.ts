@@ -23,7 +23,7 @@ export function formatScanTime(isoTime: string): string {
 }
 
 export function formatStartTime({ startsAt }: DoorPerformance): string {
-  return formatVenueTime(startsAt, "EEEEEE d MMMM, HH:mm");
+  return formatVenueTime(startsAt, "d MMMM, HH:mm");
 }
 
 export function describeSeat({ ticket }: CheckIn): string {

@@ -14,14 +14,17 @@ export function SeatCounts({ seats, onSelect }: Props): ReactElement {
     <Box display="grid" gap={1.5} gridTemplateColumns="repeat(auto-fit, minmax(140px, 1fr))">
       {seatStates.map((state) => {
         const stateSeats = seats.filter((seat) => seat.state === state);
+        const label = translate(`boxOffice.seats.states.${state}`);
+        const countText = formatInteger(stateSeats.length);
         return (
           <Card key={state}>
-            <CardActionArea onClick={() => onSelect(stateSeats)}>
+            <CardActionArea
+              aria-label={`${label} ${countText}`}
+              onClick={() => onSelect(stateSeats)}
+            >
               <Stack direction="row" alignItems="center" spacing={1.5} px={2} py={1}>
                 <Box flex="none" p={1} borderRadius="50%" bgcolor={colorBySeatState[state]} />
-                <Statistic label={translate(`boxOffice.seats.states.${state}`)}>
-                  {formatInteger(stateSeats.length)}
-                </Statistic>
+                <Statistic label={label}>{countText}</Statistic>
               </Stack>
             </CardActionArea>
           </Card>
