@@ -1,6 +1,6 @@
 import { Box, FormHelperText, Typography } from "@mui/material";
 import type { ReactElement } from "react";
-import { TextInput, useTranslate } from "react-admin";
+import { TextInput } from "react-admin";
 import { get, useFormState } from "react-hook-form";
 import { contentLocales, type LocalizedText } from "../lib/locale.ts";
 
@@ -13,7 +13,6 @@ export function LocalizedTextInput({
   isRequired = false,
   multiline = false,
 }: Props): ReactElement {
-  const translate = useTranslate();
   const { errors } = useFormState();
   const serverError: string | undefined = get(errors, `${source}.message`);
 
