@@ -63,6 +63,7 @@ footer a { display: flex; align-items: center; min-height: 44px; text-decoration
 .prose ::marker { color: var(--price); font-weight: 700; }
 .notice { align-items: center; width: 100%; max-width: 400px; margin: auto; padding: 32px 8px; text-align: center; }
 .notice h1 { font-size: 1.5rem; }
+.notice .actions { margin-top: 12px; }
 .notice svg {
   width: 96px; height: 96px; margin-bottom: 8px; padding: 26px; border-radius: 50%;
   background: linear-gradient(135deg, #FFD58A, #F59E0B);

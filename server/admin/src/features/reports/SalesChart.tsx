@@ -60,7 +60,8 @@ export default function SalesChart({ days }: Pick<SalesReport, "days">): ReactEl
       />
       <ReferenceLine y={0} stroke={colors.inputBorder} />
       <Tooltip
-        cursor={{ fill: colors.mutedSurface }}
+        cursor={{ fill: colors.mutedSurface, stroke: "none" }}
+        itemSorter="dataKey"
         labelFormatter={(date) => formatDate(String(date), "EEEE, d MMMM yyyy")}
         formatter={(amountKzt) => formatKzt(Math.abs(Number(amountKzt)))}
         separator=": "

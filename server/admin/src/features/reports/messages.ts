@@ -12,7 +12,7 @@ const en = {
     },
     totals: {
       net: "Net revenue",
-      netCaption: "Payments less refunds",
+      netCaption: "After refunds",
       payments: "Payments",
       paymentsCaption: "%{count} payment |||| %{count} payments",
       refunds: "Refunds",
@@ -95,7 +95,7 @@ const ru: typeof en = {
     },
     totals: {
       net: "Чистая выручка",
-      netCaption: "Без возвратов",
+      netCaption: "Минус возвраты",
       payments: "Оплаты",
       paymentsCaption: "%{count} платёж |||| %{count} платежа |||| %{count} платежей",
       refunds: "Возвраты",

@@ -1,0 +1,19 @@
+import { expect } from "@playwright/test";
+import { describeAdminVariants, test } from "../support/scenarios";
+
+describeAdminVariants(() => {
+  test("dashboard", async ({ page, openAdmin, capture }) => {
+    await openAdmin("admin", "/dashboard");
+    await expect(page.getByRole("table")).toBeVisible();
+    await page.getByRole("application").hover();
+    await capture("admin-dashboard", { fullPage: true });
+  });
+
+  for (const name of ["ledger", "tour-planning"]) {
+    test(name, async ({ page, openAdmin, capture }) => {
+      await openAdmin("admin", `/${name}`);
+      await expect(page.getByRole("table")).toBeVisible();
+      await capture(`admin-${name}`);
+    });
+  }
+});
