@@ -1,4 +1,5 @@
-import { formatInTimeZone } from "date-fns-tz";
+import { toZonedTime } from "date-fns-tz/toZonedTime";
+import { format } from "date-fns/format";
 import { getUtcOffset } from "./formatDate";
 
 const ISO_SATURDAY = 6;
@@ -20,7 +21,7 @@ export function matchesDateFilter(startsAt: string, filter: DateFilter, now: num
   if (filter !== THIS_WEEKEND) return getVenueMonth(startsAt) === filter;
 
   const formatAtVenue = (instant: string | number, pattern: string): string =>
-    formatInTimeZone(instant, getUtcOffset(startsAt), pattern);
+    format(toZonedTime(instant, getUtcOffset(startsAt)), pattern);
   const isThisWeek = formatAtVenue(startsAt, "RRRR-II") === formatAtVenue(now, "RRRR-II");
   return isThisWeek && Number(formatAtVenue(startsAt, "i")) >= ISO_SATURDAY;
 }

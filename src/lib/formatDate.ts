@@ -1,4 +1,5 @@
-import { formatInTimeZone } from "date-fns-tz";
+// Only subpaths: `formatInTimeZone` and the package roots would bundle all of date-fns.
+import { toZonedTime } from "date-fns-tz/toZonedTime";
 import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
 import { enGB } from "date-fns/locale/en-GB";
@@ -54,9 +55,7 @@ export function formatInOffset(
   language: Language,
   style: DateStyle = "full",
 ): string {
-  return formatInTimeZone(instant, utcOffset, patterns[language][style], {
-    locale: dateLocales[language],
-  });
+  return formatLocalDate(toZonedTime(instant, utcOffset), language, style);
 }
 
 /** Formats in the phone's time zone, for events with no venue, such as posts. */
