@@ -7,15 +7,18 @@ function renderFontFace(family: string, weight: number, base64: string): string 
   return `@font-face { font-family: ${family}; font-weight: ${weight}; src: url(data:font/ttf;base64,${base64}); }`;
 }
 
-/** Sizes follow the page's width, because iOS and Android lay it out at different pixel widths. */
+/**
+ * Sizes follow the page's width, because iOS and Android lay it out at different pixel widths.
+ * A title of four lines still fits on one A4 page.
+ */
 export function createDocumentStyles(fonts: DocumentFonts): string {
   return `
 ${renderFontFace("Onest", 400, fonts.regular)}
 ${renderFontFace("Onest", 700, fonts.bold)}
 ${renderFontFace("Lora", 700, fonts.serif)}
 @page { margin: 0; }
-html { font-size: 2vw; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { margin: 0; padding: 3rem 5rem; font-family: Onest, sans-serif; line-height: 1.35; color: ${colors.text}; overflow-wrap: anywhere; }
+html { font-size: 1.7vw; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+body { margin: 0; padding: 3.5rem 7rem; font-family: Onest, sans-serif; line-height: 1.35; color: ${colors.text}; overflow-wrap: anywhere; }
 main { overflow: hidden; border: 0.1rem solid ${colors.borderStrong}; border-radius: 1.5rem; }
 header, section, footer { padding: 1.5rem 2.5rem; }
 header { padding-top: 2rem; background: linear-gradient(${colors.gradientStart}, ${colors.brandTint}); }
