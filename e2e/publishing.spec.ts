@@ -1,6 +1,7 @@
 import path from "node:path";
 import { expect, type Page } from "@playwright/test";
 import type { Order, Performance, Show } from "@/lib/api/generated/types.gen";
+import { chooseOption, confirmDialog, fillEnglishText } from "./support/adminSteps";
 import { test } from "./support/fixtures";
 import { ROOT_DIRECTORY } from "./support/paths";
 import { findPerformance } from "./support/purchases";
@@ -15,19 +16,6 @@ test.use({
   viewport: { width: 1280, height: 800 },
   hasTouch: false,
 });
-
-async function fillEnglishText(page: Page, groupName: string, text: string): Promise<void> {
-  await page.getByRole("group", { name: groupName }).getByLabel("English").fill(text);
-}
-
-async function chooseOption(page: Page, label: string, optionName: string): Promise<void> {
-  await page.getByRole("combobox", { name: label }).click();
-  await page.getByRole("option", { name: optionName }).first().click();
-}
-
-async function confirmDialog(page: Page, buttonName: string): Promise<void> {
-  await page.getByRole("dialog").getByRole("button", { name: buttonName }).click();
-}
 
 async function fillPerformanceForm(page: Page): Promise<void> {
   await chooseOption(page, "Show", "Hamlet");
