@@ -1,7 +1,7 @@
 import { getVenueTimeInDays } from "@dev/apiServer/fixtures/dates";
 import { createTickets } from "@dev/apiServer/fixtures/tickets";
 import { renderApp } from "@dev/testing/renderApp";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { signOut } from "@/store/sessionThunks";
 
 async function renderWithReminders() {
@@ -42,9 +42,9 @@ it("follows a refund", async () => {
 });
 
 it("follows the toggle", async () => {
-  const { pushState } = await renderWithReminders();
+  const { app, pushState } = await renderWithReminders();
 
-  fireEvent(await screen.findByRole("switch", { name: "Ticket reminders" }), "valueChange", false);
+  await app.user.press(await screen.findByRole("switch", { name: "Ticket reminders" }));
 
   await waitFor(() => expect(pushState.reminders).toEqual([]));
 });

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { Switch } from "react-native";
+import { StyleSheet, Switch, View } from "react-native";
 import type { IconName } from "@/components/Icon";
 import ListRow from "@/components/ListRow";
+import Touchable from "@/components/Touchable";
 import { useTheme } from "@/hooks/useTheme";
 
 type Props = {
@@ -13,6 +14,7 @@ type Props = {
   isDisabled?: boolean;
 };
 
+/** The whole row is the control, because the switch alone is under 44 points high. */
 export default function SwitchRow({
   label,
   value,
@@ -22,21 +24,29 @@ export default function SwitchRow({
   isDisabled = false,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const indicator = (
+    <View aria-hidden style={styles.indicator}>
+      <Switch
+        value={value}
+        disabled={isDisabled}
+        thumbColor={colors.onAction}
+        trackColor={{ true: colors.action, false: colors.borderStrong }}
+      />
+    </View>
+  );
+
   return (
-    <ListRow
-      label={label}
-      icon={icon}
-      description={description}
-      accessory={
-        <Switch
-          aria-label={label}
-          value={value}
-          onValueChange={onValueChange}
-          disabled={isDisabled}
-          thumbColor={colors.onAction}
-          trackColor={{ true: colors.action, false: colors.borderStrong }}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={description}
+      disabled={isDisabled}
+      onPress={() => onValueChange(!value)}
+    >
+      <ListRow label={label} icon={icon} description={description} accessory={indicator} />
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ indicator: { pointerEvents: "none" } });

@@ -3,7 +3,7 @@ export default {
     new_shows: { label: "New shows in my city", description: "Including the ones you wished for" },
     ticket_reminders: {
       label: "Ticket reminders",
-      description: "A day and two hours before the start",
+      description: "The day before and two hours before",
     },
     award_results: { label: "Award results", description: "When the audience has chosen a winner" },
     support_replies: {

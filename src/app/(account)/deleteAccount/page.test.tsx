@@ -1,7 +1,7 @@
 import { createTickets } from "@dev/apiServer/fixtures/tickets";
 import { createErrorResponse } from "@dev/apiServer/route";
 import { renderApp } from "@dev/testing/renderApp";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 function createOpenOrder(refundState, performanceOverrides = {}) {
   const [{ performance }] = createTickets({ performance: performanceOverrides });
@@ -69,7 +69,7 @@ it("offers no refund when no order is eligible", async () => {
 it("requests the refund of the eligible amount when it is chosen", async () => {
   const app = await renderPage([createOpenOrder("available"), createOpenOrder("unavailable")]);
 
-  fireEvent(await screen.findByRole("switch", { name: /Refund 16\s000\s₸/ }), "valueChange", true);
+  await app.user.press(await screen.findByRole("switch", { name: /Refund 16\s000\s₸/ }));
   await confirmDeletion(app);
 
   await screen.findByText("Your account is deleted");

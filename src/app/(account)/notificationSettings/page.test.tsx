@@ -1,6 +1,6 @@
 import { createErrorResponse } from "@dev/apiServer/route";
 import { renderApp } from "@dev/testing/renderApp";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 const HINT = "Allow in system settings";
@@ -13,8 +13,8 @@ function renderPage({ permission = "granted", signedIn = true } = {}) {
   });
 }
 
-async function turnOff(name) {
-  fireEvent(await screen.findByRole("switch", { name }), "valueChange", false);
+async function pressToggle(app, name) {
+  await app.user.press(await screen.findByRole("switch", { name }));
 }
 
 describe("topics", () => {
@@ -28,9 +28,9 @@ describe("topics", () => {
     const app = await renderPage();
     const expectedTopics = ["ticket_reminders", "support_replies", "post_show_prompts"];
 
-    await turnOff("Award results");
+    await pressToggle(app, "Award results");
     await screen.findByRole("switch", { name: "Award results", checked: false });
-    await turnOff("New shows in my city");
+    await pressToggle(app, "New shows in my city");
 
     await waitFor(() => expect(app.services.pushService.state.topics).toEqual(expectedTopics));
     expect(app.server.state.profile.notifyTopics).toEqual(expectedTopics);
@@ -40,7 +40,7 @@ describe("topics", () => {
     const app = await renderPage();
     app.server.override("PATCH /me", createErrorResponse(500, "internal_error", "Not saved."));
 
-    await turnOff("Award results");
+    await pressToggle(app, "Award results");
 
     expect(await screen.findByText("Not saved.")).toBeOnTheScreen();
     expect(
@@ -54,9 +54,7 @@ describe("topics", () => {
 
     await app.setOnline(false);
 
-    const { props } = screen.getByRole("switch", { name: "Award results" });
-    // The native switch takes `disabled` on iOS and `enabled` on Android.
-    expect(props.disabled ?? !props.enabled).toBe(true);
+    expect(screen.getByRole("switch", { name: "Award results" })).toBeDisabled();
     expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
   });
 

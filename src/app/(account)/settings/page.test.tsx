@@ -103,11 +103,7 @@ describe("the profile", () => {
   it("saves the privacy toggle", async () => {
     const app = await renderSettings();
 
-    fireEvent(
-      screen.getByRole("switch", { name: "Show my name in discussions" }),
-      "valueChange",
-      true,
-    );
+    await app.user.press(screen.getByRole("switch", { name: "Show my name in discussions" }));
 
     await waitFor(() => expect(app.server.state.profile.showNameInPosts).toBe(true));
   });

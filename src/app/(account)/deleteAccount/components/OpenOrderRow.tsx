@@ -14,7 +14,7 @@ const OUTCOME_COLORS = {
   willBeRefunded: "link",
   cancelled: "danger",
   staysValid: "success",
-  notRefundable: "success",
+  notRefundable: "price",
 } as const;
 
 type Props = { order: OpenOrder; isRefundChosen: boolean };
