@@ -15,7 +15,7 @@ it("shows the QR code, seat, hall, age rating and status", async () => {
 
   expect(screen.UNSAFE_getByType(QRCode).props).toEqual({ value: tickets[0].qrPayload, size: 220 });
   expect(screen.getByLabelText("Seat 12")).toBeOnTheScreen();
-  for (const text of ["Valid", "K7M4-9212", "Almaty time · 12+", /Main hall 43 Abay Ave/])
+  for (const text of ["Valid", "K7M4-9212", "Almaty time · 12+", /Main hall · 43 Abay Ave/])
     expect(screen.getByText(text)).toBeOnTheScreen();
 });
 

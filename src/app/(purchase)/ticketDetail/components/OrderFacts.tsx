@@ -19,7 +19,7 @@ export default function OrderFacts({ order }: Props): ReactElement {
 
   return (
     <Card>
-      <IconRow icon="map-pin" text={`${venueName}, ${hallName}\n${venueAddress}`} />
+      <IconRow icon="map-pin" text={`${venueName}\n${hallName} · ${venueAddress}`} />
       <IconRow icon="file-text" text={`${t("orderNumber", { number: order.number })} · ${total}`} />
       {refundAvailability === "allowed" && (
         <IconRow
