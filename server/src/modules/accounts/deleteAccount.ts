@@ -39,7 +39,7 @@ async function enqueueFinalEmails(tx: Transaction, profile: ProfileRow, now: Dat
 }
 
 export async function deleteAccount(
-  { db, clock }: AppContext,
+  { db, clock }: Pick<AppContext, "db" | "clock">,
   { userId, shouldRefundOrders }: { userId: string; shouldRefundOrders: boolean },
 ): Promise<void> {
   await runTransaction(db, async (tx) => {
