@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { recordCapture } from "./contactSheets";
 import { test as baseTest } from "./fixtures";
 import { SCREENSHOTS_DIRECTORY } from "./paths";
+import { enlargeText } from "./screenStates";
 
 type Variant = {
   name: string;
@@ -13,6 +14,7 @@ type Variant = {
 };
 
 const MAX_FRAME_COUNT = 8;
+const LARGE_TEXT_VARIANT_NAME = "ru-390-large-text";
 
 const regularPhone = { viewport: { width: 390, height: 844 }, hasTouch: true };
 const smallPhone = { viewport: { width: 320, height: 640 }, hasTouch: true };
@@ -25,6 +27,7 @@ const appVariants: Variant[] = [
   { name: "ru-320-light", locale: "ru", colorScheme: "light", ...smallPhone },
   { name: "kk-390-light", locale: "kk", colorScheme: "light", ...regularPhone },
   { name: "kk-320-dark", locale: "kk", colorScheme: "dark", ...smallPhone },
+  { name: LARGE_TEXT_VARIANT_NAME, locale: "ru", colorScheme: "light", ...regularPhone },
 ];
 
 const adminVariants: Variant[] = [
@@ -72,6 +75,7 @@ export const test = baseTest.extend<ScenarioFixtures>({
   async capture({ page, variantName }, provide, testInfo) {
     await provide(async (name, options) => {
       const filePath = path.join(SCREENSHOTS_DIRECTORY, variantName, `${name}.png`);
+      if (variantName === LARGE_TEXT_VARIANT_NAME) await enlargeText(page);
       await waitForStableFrame(page);
       await page.screenshot({ ...options, path: filePath, animations: "disabled" });
       // The first title is the scenario's file.
