@@ -6,11 +6,11 @@ import { clearTickets } from "./ticketsSlice";
 
 /** Clears the phone's cache and settings. Keeps the session and writes nothing to the server. */
 export function resetLocalData(): AppThunk {
-  return async (dispatch, _getState, { queryClient }) => {
+  return async (dispatch, _getState, { services, queryClient }) => {
     await eraseCachedStorage();
     dispatch(resetSettings());
     dispatch(clearTickets());
     void queryClient.resetQueries();
-    await Image.clearDiskCache();
+    await Promise.allSettled([Image.clearDiskCache(), services.sharing.deletePdfFiles()]);
   };
 }

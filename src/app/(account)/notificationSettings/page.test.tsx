@@ -98,7 +98,7 @@ describe("permission", () => {
 
     await app.setAppState("active");
 
-    await waitFor(() => expect(screen.queryByText(HINT)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(HINT)).not.toBeOnTheScreen());
   });
 
   it("is not requested until the viewer asks", async () => {
@@ -114,7 +114,7 @@ describe("permission", () => {
 
     await app.user.press(await screen.findByRole("button", { name: "Turn on notifications" }));
 
-    await waitFor(() => expect(screen.queryByText("Turn on notifications")).toBeNull());
+    await waitFor(() => expect(screen.queryByText("Turn on notifications")).not.toBeOnTheScreen());
   });
 
   it("shows the hint once the request is declined", async () => {

@@ -38,7 +38,7 @@ it("marks all as read", async () => {
 
   await app.user.press(await screen.findByRole("button", { name: "Mark all as read" }));
 
-  await waitFor(() => expect(screen.queryByText("2 unread")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("2 unread")).not.toBeOnTheScreen());
   expect(app.server.state.notifications).toMatchObject([{ isRead: true }, { isRead: true }]);
 });
 
