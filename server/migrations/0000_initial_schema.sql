@@ -435,20 +435,27 @@ ALTER TABLE `votes` ADD CONSTRAINT `votes_user_id_profiles_user_id_fk` FOREIGN K
 ALTER TABLE `votes` ADD CONSTRAINT `votes_show_id_shows_id_fk` FOREIGN KEY (`show_id`) REFERENCES `shows`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `votes` ADD CONSTRAINT `votes_city_id_cities_id_fk` FOREIGN KEY (`city_id`) REFERENCES `cities`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX `audit_entries_created_at` ON `audit_entries` (`created_at`);--> statement-breakpoint
+CREATE INDEX `audit_entries_staff` ON `audit_entries` (`staff_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `audit_entries_action` ON `audit_entries` (`action`,`created_at`);--> statement-breakpoint
 CREATE INDEX `audit_entries_entity` ON `audit_entries` (`entity_id`);--> statement-breakpoint
 CREATE INDEX `rate_limits_expires_at` ON `rate_limits` (`expires_at`);--> statement-breakpoint
 CREATE INDEX `sessions_expires_at` ON `sessions` (`expires_at`);--> statement-breakpoint
 CREATE INDEX `sign_in_codes_expires_at` ON `sign_in_codes` (`expires_at`);--> statement-breakpoint
 CREATE INDEX `performances_starts_at` ON `performances` (`starts_at`);--> statement-breakpoint
+CREATE INDEX `performances_refund_all` ON `performances` (`refund_all_requested_at`);--> statement-breakpoint
 CREATE INDEX `check_ins_performance` ON `check_ins` (`performance_id`,`scanned_at`);--> statement-breakpoint
+CREATE INDEX `post_authors_suspended_at` ON `post_authors` (`suspended_at`);--> statement-breakpoint
 CREATE INDEX `post_reports_resolved_at` ON `post_reports` (`resolved_at`);--> statement-breakpoint
 CREATE INDEX `posts_thread` ON `posts` (`show_id`,`hidden`,`created_at`);--> statement-breakpoint
+CREATE INDEX `posts_hidden` ON `posts` (`hidden`,`created_at`);--> statement-breakpoint
+CREATE INDEX `posts_created_at` ON `posts` (`created_at`);--> statement-breakpoint
 CREATE INDEX `jobs_run_at` ON `jobs` (`run_at`);--> statement-breakpoint
 CREATE INDEX `jobs_finished_at` ON `jobs` (`finished_at`);--> statement-breakpoint
 CREATE INDEX `notifications_inbox` ON `notifications` (`user_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `orders_user` ON `orders` (`user_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `orders_performance` ON `orders` (`performance_id`,`status`);--> statement-breakpoint
 CREATE INDEX `orders_expiry` ON `orders` (`status`,`expires_at`);--> statement-breakpoint
+CREATE INDEX `orders_kind` ON `orders` (`kind`,`created_at`);--> statement-breakpoint
 CREATE INDEX `orders_created_at` ON `orders` (`created_at`);--> statement-breakpoint
 CREATE INDEX `payments_next_check_at` ON `payments` (`next_check_at`);--> statement-breakpoint
 CREATE INDEX `payments_captured_at` ON `payments` (`captured_at`,`amount_kzt`);--> statement-breakpoint
@@ -457,4 +464,5 @@ CREATE INDEX `tickets_performance` ON `tickets` (`performance_id`,`status`);--> 
 CREATE INDEX `holds_user` ON `holds` (`user_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `performance_seats_on_sale` ON `performance_seats` (`is_on_sale`,`performance_id`);--> statement-breakpoint
 CREATE INDEX `support_threads_inbox` ON `support_threads` (`status`,`updated_at`);--> statement-breakpoint
+CREATE INDEX `support_threads_updated_at` ON `support_threads` (`updated_at`);--> statement-breakpoint
 CREATE INDEX `votes_show_city` ON `votes` (`show_id`,`city_id`,`updated_at`);
