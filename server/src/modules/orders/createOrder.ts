@@ -2,7 +2,7 @@ import { addMilliseconds, differenceInSeconds } from "date-fns";
 import { and, eq, gt, sql } from "drizzle-orm";
 import { PaymentGatewayError } from "../../adapters/paymentGateway.ts";
 import type { AppContext } from "../../context.ts";
-import { type OrderRow, orders, payments } from "../../db/schema/orders.ts";
+import { type OrderRow, orders, type PaymentRow, payments } from "../../db/schema/orders.ts";
 import type { HoldRow } from "../../db/schema/seats.ts";
 import { bindParameter, defineStatement } from "../../db/statement.ts";
 import { runTransaction, type Transaction } from "../../db/transaction.ts";
@@ -71,7 +71,7 @@ const insertPayment = defineStatement((db) =>
       providerPaymentId: bindParameter("providerPaymentId"),
       paymentUrl: bindParameter("paymentUrl"),
       amountKzt: bindParameter("amountKzt"),
-      createdAt: bindParameter("now"),
+      createdAt: bindParameter("createdAt"),
       nextCheckAt: bindParameter("nextCheckAt"),
     })
     .onDuplicateKeyUpdate({ set: { orderId: sql`order_id` } })
@@ -111,7 +111,7 @@ async function createPayment(
   details: OrderDetails,
   email: string,
   locale: Locale,
-): Promise<void> {
+): Promise<PaymentRow> {
   const { order } = details;
   const now = context.clock.now();
   const payment = await context.paymentGateway
@@ -129,13 +129,17 @@ async function createPayment(
       context.logger.error({ error, orderId: order.id }, "Payment not created");
       throw new ApiError(orderErrors.paymentUnavailable);
     });
-  await insertPayment(context.db).execute({
+  const row = {
     ...payment,
     orderId: order.id,
     amountKzt: order.totalKzt,
-    now,
+    createdAt: now,
+    capturedAt: null,
+    lastCheckedAt: null,
     nextCheckAt: getNextCheckAt(order.expiresAt, now),
-  });
+  };
+  await insertPayment(context.db).execute(row);
+  return row;
 }
 
 /** Returns the hold's pending order, creating it and its payment page as needed. */
@@ -161,8 +165,8 @@ export async function createOrder(
     assertSalesOpen(details.performance, now);
     return { details, email: profile.email };
   });
-  if (details.payment) return details;
-
-  await createPayment(context, details, email, locale);
-  return getOrderDetails(context.db, details.order.id);
+  return {
+    ...details,
+    payment: details.payment ?? (await createPayment(context, details, email, locale)),
+  };
 }

@@ -38,7 +38,7 @@ const texts: Translations<Record<"purchase" | "invitation" | "instruction" | "re
 
 function createQrAttachment(ticket: TicketRow): EmailAttachment {
   const qrCode = generateQrCode(ticket.qrPayload, { minCorrectionLevel: correction.M });
-  const content = Buffer.from(toPngBuffer(qrCode, { scale: 8, off: [255, 255, 255] }));
+  const content = Buffer.from(toPngBuffer(qrCode, { scale: 6, off: [255, 255, 255] }));
   return { filename: `${ticket.code}.png`, contentType: "image/png", content, cid: ticket.id };
 }
 
