@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { List, type ListProps, useListContext } from "react-admin";
 import { ErrorState } from "./ErrorState.tsx";
+import { ListPagination } from "./ListPagination.tsx";
 import { Page } from "./Page.tsx";
 
 type Props = Omit<ListProps, "title" | "actions"> & {
@@ -18,7 +19,14 @@ function ListError(): ReactElement {
 export function ListPage({ title, subtitle, actions, ...listProps }: Props): ReactElement {
   return (
     <Page title={title} subtitle={subtitle} actions={actions}>
-      <List title={false} actions={false} perPage={25} error={<ListError />} {...listProps} />
+      <List
+        title={false}
+        actions={false}
+        perPage={25}
+        error={<ListError />}
+        pagination={<ListPagination />}
+        {...listProps}
+      />
     </Page>
   );
 }

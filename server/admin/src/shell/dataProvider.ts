@@ -1,6 +1,8 @@
 import type { DataProvider, GetListParams, GetListResult, Identifier, RaRecord } from "react-admin";
 import { client } from "../api/generated/client.gen.ts";
 
+type Page<Item> = { items: Item[]; total: number; isTotalCapped?: boolean };
+
 type RequestOptions = { query?: Record<string, unknown>; body?: unknown };
 
 async function sendRequest<Body>(
@@ -21,8 +23,8 @@ async function getList<Item extends RaRecord>(
   { pagination, sort, filter }: GetListParams,
 ): Promise<GetListResult<Item>> {
   const query = { ...pagination, sort: sort?.field, order: sort?.order.toLowerCase(), ...filter };
-  const page = await sendRequest<{ items: Item[]; total: number }>("GET", resource, { query });
-  return { data: page.items, total: page.total };
+  const page = await sendRequest<Page<Item>>("GET", resource, { query });
+  return { data: page.items, total: page.total, meta: { isTotalCapped: page.isTotalCapped } };
 }
 
 function rejectBulkWrite(resource: string): Promise<never> {

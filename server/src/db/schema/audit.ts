@@ -17,6 +17,8 @@ export const auditEntries = mysqlTable(
   },
   (table) => [
     index("audit_entries_created_at").on(table.createdAt),
+    index("audit_entries_staff").on(table.staffId, table.createdAt),
+    index("audit_entries_action").on(table.action, table.createdAt),
     index("audit_entries_entity").on(table.entityId),
   ],
 );

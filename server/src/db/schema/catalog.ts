@@ -100,7 +100,10 @@ export const performances = mysqlTable(
     refundAllRequestedAt: instantColumn(),
     createdAt: instantColumn().notNull(),
   },
-  (table) => [index("performances_starts_at").on(table.startsAt)],
+  (table) => [
+    index("performances_starts_at").on(table.startsAt),
+    index("performances_refund_all").on(table.refundAllRequestedAt),
+  ],
 );
 
 export type CityRow = typeof cities.$inferSelect;

@@ -53,6 +53,7 @@ export const orders = mysqlTable(
     index("orders_user").on(table.userId, table.createdAt),
     index("orders_performance").on(table.performanceId, table.status),
     index("orders_expiry").on(table.status, table.expiresAt),
+    index("orders_kind").on(table.kind, table.createdAt),
     index("orders_created_at").on(table.createdAt),
   ],
 );

@@ -26,7 +26,10 @@ export const supportThreads = mysqlTable(
     createdAt: instantColumn().notNull(),
     updatedAt: instantColumn().notNull(),
   },
-  (table) => [index("support_threads_inbox").on(table.status, table.updatedAt)],
+  (table) => [
+    index("support_threads_inbox").on(table.status, table.updatedAt),
+    index("support_threads_updated_at").on(table.updatedAt),
+  ],
 );
 
 export const supportMessages = mysqlTable("support_messages", {

@@ -1,15 +1,16 @@
-import { and, type Column, eq, gte, inArray, like, lte, or, type SQL, sql } from "drizzle-orm";
+import { and, type Column, eq, gte, inArray, like, lte, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/mysql-core";
 import type { Queryable } from "../../db/client.ts";
-import { containsTranslation } from "../../db/localizedText.ts";
 import { auditEntries } from "../../db/schema/audit.ts";
 import { awardSeasons } from "../../db/schema/awards.ts";
 import { cities, halls, performances, shows } from "../../db/schema/catalog.ts";
 import { orders, tickets } from "../../db/schema/orders.ts";
 import { staffMembers } from "../../db/schema/staff.ts";
-import { containsText, getPageOffset, getPageOrder } from "../../http/pagination.ts";
+import { getPageOffset, getPageOrder } from "../../http/pagination.ts";
+import { type CappedPage, countCappedTotal } from "../../lib/cappedTotal.ts";
 import { formatVenueIso } from "../../lib/format.ts";
 import { type Locale, translateText } from "../../lib/locale.ts";
+import { createSearchCondition } from "./createSearchCondition.ts";
 import type { AuditAction } from "./recordAudit.ts";
 import type { AuditEntry, AuditQuery } from "./schemas.ts";
 
@@ -19,26 +20,6 @@ const performanceCities = alias(cities, "performance_cities");
 
 function matchEntity(entity: string, id: Column): SQL | undefined {
   return and(like(auditEntries.action, `${entity}.%`), eq(id, auditEntries.entityId));
-}
-
-function createSearchCondition(text: string): SQL | undefined {
-  const localizedNames = [
-    shows.title,
-    performanceShows.title,
-    cities.name,
-    performanceCities.name,
-    halls.name,
-    awardSeasons.title,
-  ];
-  return or(
-    eq(auditEntries.entityId, text),
-    containsText(authors.name, text),
-    containsText(authors.email, text.toLowerCase()),
-    containsText(staffMembers.name, text),
-    containsText(orders.number, text.toUpperCase()),
-    containsText(tickets.code, text.toUpperCase()),
-    ...localizedNames.map((column) => containsTranslation(column, text)),
-  );
 }
 
 function createFilterCondition({ ids, staffId, action, from, to }: AuditQuery): SQL | undefined {
@@ -56,11 +37,27 @@ export async function listAuditEntries(
   db: Queryable,
   query: AuditQuery,
   locale: Locale,
-): Promise<{ items: AuditEntry[]; total: number }> {
+): Promise<CappedPage<AuditEntry>> {
+  const condition = and(
+    createFilterCondition(query),
+    query.q ? await createSearchCondition(db, query.q) : undefined,
+  );
+  const order = [
+    getPageOrder(query, { createdAt: auditEntries.createdAt }),
+    getPageOrder(query, { id: auditEntries.id }),
+  ];
+  // The page is chosen before the joins, which then read only its rows.
+  const page = db
+    .select({ id: auditEntries.id })
+    .from(auditEntries)
+    .where(condition)
+    .orderBy(...order)
+    .limit(query.perPage)
+    .offset(getPageOffset(query))
+    .as("page");
   const rows = await db
     .select({
       entry: auditEntries,
-      total: sql`count(*) over ()`.mapWith(Number),
       staffName: authors.name,
       showTitle: shows.title,
       cityName: cities.name,
@@ -73,7 +70,8 @@ export async function listAuditEntries(
       startsAt: performances.startsAt,
       timeZone: performanceCities.timeZone,
     })
-    .from(auditEntries)
+    .from(page)
+    .innerJoin(auditEntries, eq(auditEntries.id, page.id))
     .leftJoin(authors, eq(authors.id, auditEntries.staffId))
     .leftJoin(shows, matchEntity("show", shows.id))
     .leftJoin(cities, matchEntity("city", cities.id))
@@ -85,13 +83,7 @@ export async function listAuditEntries(
     .leftJoin(performances, matchEntity("performance", performances.id))
     .leftJoin(performanceShows, eq(performanceShows.id, performances.showId))
     .leftJoin(performanceCities, eq(performanceCities.id, performances.cityId))
-    .where(and(createFilterCondition(query), query.q ? createSearchCondition(query.q) : undefined))
-    .orderBy(
-      getPageOrder(query, { createdAt: auditEntries.createdAt }),
-      getPageOrder(query, { id: auditEntries.id }),
-    )
-    .limit(query.perPage)
-    .offset(getPageOffset(query));
+    .orderBy(...order);
 
   const items = rows.map(({ entry, staffName, startsAt, timeZone, ...names }) => {
     const localizedName =
@@ -111,5 +103,5 @@ export async function listAuditEntries(
       createdAt: entry.createdAt.toISOString(),
     };
   });
-  return { items, total: rows[0]?.total ?? 0 };
+  return { items, ...(await countCappedTotal(db, query, { table: auditEntries, condition })) };
 }

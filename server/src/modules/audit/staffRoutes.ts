@@ -1,5 +1,6 @@
 import { defineRoute } from "../../http/defineRoute.ts";
 import { createPageSchema } from "../../http/pagination.ts";
+import { cappedTotalShape } from "../../lib/cappedTotal.ts";
 import { listAuditEntries } from "./listAuditEntries.ts";
 import { auditEntrySchema, auditQuerySchema } from "./schemas.ts";
 
@@ -11,7 +12,7 @@ export const auditRoutes = [
     path: "/staff/audit-entries",
     access: ["admin"],
     query: auditQuerySchema,
-    response: { status: 200, schema: createPageSchema(auditEntrySchema) },
+    response: { status: 200, schema: createPageSchema(auditEntrySchema).extend(cappedTotalShape) },
     handle: ({ context, query, locale }) => listAuditEntries(context.db, query, locale),
   }),
 ];

@@ -4,6 +4,7 @@ import type { Queryable } from "../../db/client.ts";
 import { orders, refunds } from "../../db/schema/orders.ts";
 import { profiles } from "../../db/schema/profiles.ts";
 import { getPageOffset, getPageOrder } from "../../http/pagination.ts";
+import { type CappedPage, countCappedTotal } from "../../lib/cappedTotal.ts";
 import type { Locale } from "../../lib/locale.ts";
 import { findTicket } from "../orders/findTicket.ts";
 import { getOverdueRefundCutoff, selectStaffOrders, serializeOrderSummary } from "./readOrders.ts";
@@ -54,7 +55,7 @@ export async function searchOrders(
   context: AppContext,
   query: OrderQuery,
   locale: Locale,
-): Promise<{ items: StaffOrderSummary[]; total: number }> {
+): Promise<CappedPage<StaffOrderSummary>> {
   const { db } = context;
   const condition = and(
     query.q ? await createSearchCondition(db, query.q) : undefined,
@@ -76,9 +77,9 @@ export async function searchOrders(
       .orderBy(...pageOrder)
       .limit(query.perPage)
       .offset(getPageOffset(query)),
-    db.$count(orders, condition),
+    countCappedTotal(db, query, { table: orders, condition }),
   ]);
   const orderIds = page.map((order) => order.id);
   const rows = await selectStaffOrders(db, inArray(orders.id, orderIds), pageOrder);
-  return { items: rows.map((row) => serializeOrderSummary(context, row, locale)), total };
+  return { items: rows.map((row) => serializeOrderSummary(context, row, locale)), ...total };
 }

@@ -38,7 +38,11 @@ describe("GET /staff/orders", () => {
   it("treats a wildcard as text", async () => {
     const app = await createTestApp();
     await createPaidOrder(app);
-    expect(await searchOrders(app, { q: "%" })).toEqual({ items: [], total: 0 });
+    expect(await searchOrders(app, { q: "%" })).toEqual({
+      items: [],
+      total: 0,
+      isTotalCapped: false,
+    });
   });
 
   it("flags and filters refunds that have been pending for over a day", async () => {

@@ -1,6 +1,7 @@
 import { defineRoute } from "../../http/defineRoute.ts";
 import { createPageSchema } from "../../http/pagination.ts";
 import { createListSchema, idParamsSchema } from "../../http/schemas.ts";
+import { cappedTotalShape } from "../../lib/cappedTotal.ts";
 import { getHall } from "../catalog/halls.ts";
 import { getPerformanceDetails } from "../catalog/performanceDetails.ts";
 import { hallSchema } from "../catalog/schemas.ts";
@@ -97,7 +98,10 @@ export const boxOfficeRoutes = [
     path: "/staff/orders",
     access: orderReaderRoles,
     query: orderQuerySchema,
-    response: { status: 200, schema: createPageSchema(staffOrderSummarySchema) },
+    response: {
+      status: 200,
+      schema: createPageSchema(staffOrderSummarySchema).extend(cappedTotalShape),
+    },
     handle: ({ context, query, locale }) => searchOrders(context, query, locale),
   }),
   defineRoute({

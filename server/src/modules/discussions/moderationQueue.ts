@@ -10,6 +10,7 @@ import {
   getPageOrder,
   type PageQuery,
 } from "../../http/pagination.ts";
+import { type CappedPage, countCappedTotal } from "../../lib/cappedTotal.ts";
 import type { ModeratedPost, ModeratedPostQuery, Suspension } from "./schemas.ts";
 
 const contactColumns = { email: profiles.email, displayName: profiles.displayName };
@@ -18,7 +19,7 @@ const isReportOpen = isNull(postReports.resolvedAt);
 export async function listModeratedPosts(
   db: Queryable,
   query: ModeratedPostQuery,
-): Promise<{ items: ModeratedPost[]; total: number }> {
+): Promise<CappedPage<ModeratedPost>> {
   const reportedIds = db.select({ id: postReports.postId }).from(postReports).where(isReportOpen);
   const conditionByState = {
     reported: inArray(posts.id, reportedIds),
@@ -31,7 +32,10 @@ export async function listModeratedPosts(
     query.userId ? eq(posts.userId, query.userId) : undefined,
     query.q ? containsText(posts.text, query.q) : undefined,
   );
-  const order = [getPageOrder(query, { createdAt: posts.createdAt }), posts.id];
+  const order = [
+    getPageOrder(query, { createdAt: posts.createdAt }),
+    getPageOrder(query, { id: posts.id }),
+  ];
   // The page is chosen before the joins: joining first took 2 s at 200,000 posts.
   const page = db
     .select({ id: posts.id })
@@ -66,7 +70,7 @@ export async function listModeratedPosts(
       author: author && { ...author, isSuspended: suspendedAt !== null },
       createdAt: post.createdAt.toISOString(),
     })),
-    total: await db.$count(posts, condition),
+    ...(await countCappedTotal(db, query, { table: posts, condition })),
   };
 }
 

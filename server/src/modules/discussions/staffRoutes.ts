@@ -1,6 +1,7 @@
 import { defineRoute } from "../../http/defineRoute.ts";
 import { createPageSchema, pageQuerySchema } from "../../http/pagination.ts";
 import { idParamsSchema } from "../../http/schemas.ts";
+import { cappedTotalShape } from "../../lib/cappedTotal.ts";
 import { dismissReports, setPostHidden, setPostingSuspended } from "./moderate.ts";
 import { listModeratedPosts, listSuspensions } from "./moderationQueue.ts";
 import { moderatedPostQuerySchema, moderatedPostSchema, suspensionSchema } from "./schemas.ts";
@@ -15,7 +16,10 @@ export const moderationRoutes = [
     path: "/staff/posts",
     access: moderatorRoles,
     query: moderatedPostQuerySchema,
-    response: { status: 200, schema: createPageSchema(moderatedPostSchema) },
+    response: {
+      status: 200,
+      schema: createPageSchema(moderatedPostSchema).extend(cappedTotalShape),
+    },
     handle: ({ context, query }) => listModeratedPosts(context.db, query),
   }),
   defineRoute({

@@ -58,7 +58,7 @@ describe("the ledger", () => {
     await requestStaffRefund(app, (await createInvitation(app)).order);
     await app.runBackgroundWork();
 
-    expect(await getReport(app, "ledger")).toEqual({ items: [], total: 0 });
+    expect(await getReport(app, "ledger")).toEqual({ items: [], total: 0, isTotalCapped: false });
   });
 
   it("filters by performance", async () => {

@@ -3,11 +3,12 @@ import { unionAll } from "drizzle-orm/mysql-core";
 import type { Queryable } from "../../db/client.ts";
 import { cities, performances, shows } from "../../db/schema/catalog.ts";
 import { orders, payments, refunds } from "../../db/schema/orders.ts";
+import { type CappedTotal, countCappedTotal } from "../../lib/cappedTotal.ts";
 import { formatVenueIso } from "../../lib/format.ts";
 import { type Locale, translateText } from "../../lib/locale.ts";
 import { ledgerSources, matchEntries } from "./ledgerSources.ts";
 import { formatAccountingTime } from "./period.ts";
-import type { EntryType, LedgerEntry, LedgerFilter } from "./schemas.ts";
+import type { EntryType, LedgerEntry, LedgerFilter, LedgerQuery } from "./schemas.ts";
 
 export type EntryRange = { order: "asc" | "desc"; offset: number; limit: number };
 
@@ -16,6 +17,15 @@ const SORT_COLUMN_NAMES = ["entry_time", "entry_amount", "entry_order_id", "entr
 
 function getSortOrder(columnNames: string[], order: EntryRange["order"]): SQL[] {
   return columnNames.map((name) => (order === "asc" ? asc : desc)(sql.identifier(name)));
+}
+
+export function countLedgerEntries(db: Queryable, query: LedgerQuery): Promise<CappedTotal> {
+  return countCappedTotal(
+    db,
+    query,
+    { table: payments, condition: matchEntries("payment", query) },
+    { table: refunds, condition: matchEntries("refund", query) },
+  );
 }
 
 export async function listLedgerEntries(

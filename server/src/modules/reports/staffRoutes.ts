@@ -1,7 +1,8 @@
 import { defineRoute, type Route } from "../../http/defineRoute.ts";
 import { createPageSchema, getPageOffset } from "../../http/pagination.ts";
+import { cappedTotalShape } from "../../lib/cappedTotal.ts";
 import { createLedgerCsv } from "./ledgerCsv.ts";
-import { listLedgerEntries } from "./ledgerEntries.ts";
+import { countLedgerEntries, listLedgerEntries } from "./ledgerEntries.ts";
 import { getLedgerTotals, getSalesReport } from "./ledgerTotals.ts";
 import { listPerformanceReports } from "./performanceReports.ts";
 import {
@@ -46,14 +47,14 @@ export const reportRoutes: Route[] = [
     path: "/staff/reports/ledger",
     access: ["admin"],
     query: ledgerQuerySchema,
-    response: { status: 200, schema: createPageSchema(ledgerEntrySchema) },
+    response: { status: 200, schema: createPageSchema(ledgerEntrySchema).extend(cappedTotalShape) },
     async handle({ context: { db }, query, locale }) {
       const range = { order: query.order, offset: getPageOffset(query), limit: query.perPage };
-      const [items, totals] = await Promise.all([
+      const [items, total] = await Promise.all([
         listLedgerEntries(db, query, range, locale),
-        getLedgerTotals(db, query),
+        countLedgerEntries(db, query),
       ]);
-      return { items, total: totals.paymentCount + totals.refundCount };
+      return { items, ...total };
     },
   }),
   defineRoute({

@@ -7,6 +7,7 @@ import { staffMembers } from "../../db/schema/staff.ts";
 import { supportMessages, supportThreads } from "../../db/schema/support.ts";
 import { requireFound } from "../../http/errors.ts";
 import { containsText, getPageOffset, getPageOrder } from "../../http/pagination.ts";
+import { type CappedPage, countCappedTotal } from "../../lib/cappedTotal.ts";
 import { formatVenueIso } from "../../lib/format.ts";
 import { type Locale, translateText } from "../../lib/locale.ts";
 import type { InboxQuery, StaffThread } from "./schemas.ts";
@@ -128,20 +129,32 @@ export async function listInboxThreads(
   db: Queryable,
   query: InboxQuery,
   locale: Locale,
-): Promise<{ items: StaffThread[]; total: number }> {
+): Promise<CappedPage<StaffThread>> {
   const { id, status, topic, updatedAt } = supportThreads;
   const condition = and(
     query.status && eq(status, query.status),
     query.topic && eq(topic, query.topic),
     query.q ? matchesSearch(db, query.q) : undefined,
   );
-  const rows = await selectThreads(db)
+  const order = [
+    getPageOrder(query, { updatedAt, status, topic }),
+    desc(updatedAt),
+    getPageOrder(query, { id }),
+  ];
+  // The page is chosen before the joins, which then read only its rows.
+  const page = await db
+    .select({ id })
+    .from(supportThreads)
     .where(condition)
-    .orderBy(getPageOrder(query, { updatedAt, status, topic }), desc(updatedAt), id)
+    .orderBy(...order)
     .limit(query.perPage)
     .offset(getPageOffset(query));
+  const threadIds = page.map((thread) => thread.id);
+  const rows = await selectThreads(db)
+    .where(inArray(id, threadIds))
+    .orderBy(...order);
   return {
     items: await loadMessages(db, rows, locale),
-    total: await db.$count(supportThreads, condition),
+    ...(await countCappedTotal(db, query, { table: supportThreads, condition })),
   };
 }

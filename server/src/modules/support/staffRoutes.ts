@@ -1,6 +1,7 @@
 import { defineRoute } from "../../http/defineRoute.ts";
 import { createPageSchema } from "../../http/pagination.ts";
 import { idParamsSchema } from "../../http/schemas.ts";
+import { cappedTotalShape } from "../../lib/cappedTotal.ts";
 import { getThread, listInboxThreads } from "./readThreads.ts";
 import { inboxQuerySchema, messageInputSchema, staffThreadSchema } from "./schemas.ts";
 import { closeThread, replyAsStaff } from "./staffThreads.ts";
@@ -15,7 +16,7 @@ export const staffSupportRoutes = [
     path: "/staff/support-threads",
     access: supportRoles,
     query: inboxQuerySchema,
-    response: { status: 200, schema: createPageSchema(staffThreadSchema) },
+    response: { status: 200, schema: createPageSchema(staffThreadSchema).extend(cappedTotalShape) },
     handle: ({ context, query, locale }) => listInboxThreads(context.db, query, locale),
   }),
   defineRoute({

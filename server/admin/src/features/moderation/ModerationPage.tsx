@@ -5,6 +5,7 @@ import { List, SearchInput, useListContext, useTranslate } from "react-admin";
 import { useSearchParams } from "react-router-dom";
 import { EmptyState } from "../../components/EmptyState.tsx";
 import { ErrorState } from "../../components/ErrorState.tsx";
+import { ListPagination } from "../../components/ListPagination.tsx";
 import { LoadingState } from "../../components/LoadingState.tsx";
 import { Page } from "../../components/Page.tsx";
 import { PostQueue } from "./PostQueue.tsx";
@@ -54,6 +55,7 @@ export function ModerationPage(): ReactElement {
         ))}
       </Tabs>
       <List
+        pagination={<ListPagination />}
         key={tabName}
         {...listProps}
         title={false}

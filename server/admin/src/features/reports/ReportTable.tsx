@@ -4,11 +4,11 @@ import {
   DataTable,
   type ListControllerProps,
   ListContextProvider,
-  Pagination,
   type RaRecord,
   useListController,
 } from "react-admin";
 import { ErrorState } from "../../components/ErrorState.tsx";
+import { ListPagination } from "../../components/ListPagination.tsx";
 
 type Props<Row extends RaRecord> = Pick<ListControllerProps, "filter" | "sort" | "perPage"> & {
   reportName: string;
@@ -42,7 +42,7 @@ export function ReportTable<Row extends RaRecord>({
           {renderColumns(list.data)}
         </DataTable>
       </Box>
-      <Pagination rowsPerPageOptions={[10, 25, 50, 100]} />
+      <ListPagination rowsPerPageOptions={[10, 25, 50, 100]} />
     </ListContextProvider>
   );
 }
