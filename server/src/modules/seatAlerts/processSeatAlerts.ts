@@ -1,5 +1,6 @@
-import { and, eq, gt, inArray, lte, ne, not, or } from "drizzle-orm";
+import { and, eq, gt, inArray, lte, ne, not, or, type SQL } from "drizzle-orm";
 import type { AppContext } from "../../context.ts";
+import type { Queryable } from "../../db/client.ts";
 import { performances, shows } from "../../db/schema/catalog.ts";
 import { seatAlerts } from "../../db/schema/seatAlerts.ts";
 import { runTransaction } from "../../db/transaction.ts";
@@ -55,21 +56,40 @@ async function sendSeatAlert({ db, clock, config }: AppContext, key: SeatAlertKe
   });
 }
 
+/** Tests `condition` once per performance with alerts, not once per subscriber. */
+async function listAlertedPerformanceIds(
+  db: Queryable,
+  condition: SQL | undefined,
+): Promise<string[]> {
+  const alerted = db
+    .selectDistinct({ id: seatAlerts.performanceId })
+    .from(seatAlerts)
+    .as("alerted");
+  const rows = await db
+    .select({ id: performances.id })
+    .from(alerted)
+    .innerJoin(performances, eq(performances.id, alerted.id))
+    .innerJoin(shows, eq(shows.id, performances.showId))
+    .where(condition);
+  return rows.map(({ id }) => id);
+}
+
 /** Notifies the subscribers of performances that have seats on sale again, earliest first. */
 export async function sendDueSeatAlerts(context: AppContext): Promise<void> {
+  const performanceIds = await listAlertedPerformanceIds(
+    context.db,
+    and(
+      eq(shows.published, true),
+      ne(performances.status, "cancelled"),
+      gt(performances.startsAt, context.clock.now()),
+      not(isSoldOutSql),
+    ),
+  );
+  if (performanceIds.length === 0) return;
   const dueAlerts = await context.db
     .select({ userId: seatAlerts.userId, performanceId: seatAlerts.performanceId })
     .from(seatAlerts)
-    .innerJoin(performances, eq(performances.id, seatAlerts.performanceId))
-    .innerJoin(shows, eq(shows.id, performances.showId))
-    .where(
-      and(
-        eq(shows.published, true),
-        ne(performances.status, "cancelled"),
-        gt(performances.startsAt, context.clock.now()),
-        not(isSoldOutSql),
-      ),
-    )
+    .where(inArray(seatAlerts.performanceId, performanceIds))
     .orderBy(seatAlerts.createdAt)
     .limit(BATCH_SIZE);
   for (const alert of dueAlerts) await sendSeatAlert(context, alert);
@@ -77,13 +97,10 @@ export async function sendDueSeatAlerts(context: AppContext): Promise<void> {
 
 /** Deletes the alerts of performances that have started or are cancelled. */
 export async function deleteObsoleteSeatAlerts({ db, clock }: AppContext): Promise<void> {
-  const closedPerformances = await db
-    .selectDistinct({ id: performances.id })
-    .from(seatAlerts)
-    .innerJoin(performances, eq(performances.id, seatAlerts.performanceId))
-    .where(or(eq(performances.status, "cancelled"), lte(performances.startsAt, clock.now())));
-  if (closedPerformances.length === 0) return;
-
-  const performanceIds = closedPerformances.map(({ id }) => id);
+  const performanceIds = await listAlertedPerformanceIds(
+    db,
+    or(eq(performances.status, "cancelled"), lte(performances.startsAt, clock.now())),
+  );
+  if (performanceIds.length === 0) return;
   await db.delete(seatAlerts).where(inArray(seatAlerts.performanceId, performanceIds));
 }
