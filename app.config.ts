@@ -32,6 +32,7 @@ const config: ExpoConfig = {
   extra: { hasFirebaseConfig },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: "1",
     googleServicesFile: googleServicesPlist,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
     config: { usesNonExemptEncryption: false },
@@ -41,6 +42,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     googleServicesFile: googleServicesJson,
     // Stored tickets are private data and must not reach a cloud backup.
     allowBackup: false,
