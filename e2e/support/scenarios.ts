@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { recordCapture } from "./contactSheets";
 import { test as baseTest } from "./fixtures";
 import { SCREENSHOTS_DIRECTORY } from "./paths";
-import { enlargeText } from "./screenStates";
+import { emulateFontScale, enlargeText } from "./screenStates";
 
 type Variant = {
   name: string;
@@ -73,6 +73,7 @@ type ScenarioFixtures = {
 export const test = baseTest.extend<ScenarioFixtures>({
   variantName: ["", { option: true }],
   async capture({ page, variantName }, provide, testInfo) {
+    if (variantName === LARGE_TEXT_VARIANT_NAME) await emulateFontScale(page);
     await provide(async (name, options) => {
       const filePath = path.join(SCREENSHOTS_DIRECTORY, variantName, `${name}.png`);
       if (variantName === LARGE_TEXT_VARIANT_NAME) await enlargeText(page);

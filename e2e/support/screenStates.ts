@@ -69,10 +69,19 @@ export function lengthenText(page: Page, pathPattern = /./): Promise<RestoreResp
   );
 }
 
-/**
- * Scales the text now on screen to 200%, as the phone's accessibility setting does. Call it again
- * for text that appears later. The preview's `fontScale` stays 1, so layouts that read it do not adapt.
- */
+/** Makes layouts that read `fontScale` adapt to 200% text. react-native-web hard-codes it as 1. */
+export async function emulateFontScale(page: Page): Promise<void> {
+  await page.route("**/_expo/static/js/**", async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll(
+      "fontScale:1,",
+      `fontScale:${LARGE_FONT_SCALE},`,
+    );
+    await route.fulfill({ response, body });
+  });
+}
+
+/** Scales the text now on screen to 200%, as the phone's accessibility setting does. */
 export function enlargeText(page: Page): Promise<void> {
   return page.evaluate((fontScale) => {
     type Fiber = {
@@ -91,9 +100,13 @@ export function enlargeText(page: Page): Promise<void> {
       return fontScale;
     }
 
-    const selector = ":is([dir=auto], input, textarea):not([data-enlarged])";
-    for (const element of document.querySelectorAll<HTMLElement>(selector)) {
+    // Nested text inherits its size, so every size is read before any is changed.
+    const selector = ":is([dir=auto], [dir=auto] span, input, textarea):not([data-enlarged])";
+    const texts = [...document.querySelectorAll<HTMLElement>(selector)].map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontSize, lineHeight };
+    });
+    for (const { element, fontSize, lineHeight } of texts) {
       const scale = getScale(element);
       element.dataset.enlarged = "";
       element.style.fontSize = `calc(${fontSize} * ${scale})`;

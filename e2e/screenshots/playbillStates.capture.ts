@@ -1,0 +1,54 @@
+import { expect } from "@playwright/test";
+import { describeAppVariants, test } from "../support/scenarios";
+import { editResponses, failResponses, holdResponses, lengthenText } from "../support/screenStates";
+
+const showParams = { showId: "kyz-zhibek" };
+
+describeAppVariants(() => {
+  test("loading", async ({ page, openApp, openScreen, capture }) => {
+    await holdResponses(page, /^\/shows/);
+    await openApp({ city: "almaty" });
+    await expect(page.getByRole("progressbar")).toBeVisible();
+    await capture("playbill-loading");
+
+    await openScreen("Show", showParams);
+    await capture("show-loading");
+  });
+
+  test("error", async ({ page, t, openApp, openScreen, setOffline, capture }) => {
+    await failResponses(page, /^\/shows/);
+    await openApp({ city: "almaty" });
+    await expect(page.getByText(t("errors.other.title"))).toBeVisible();
+    await capture("playbill-error");
+
+    await openScreen("Show", showParams);
+    await setOffline(true);
+    await expect(page.getByText(t("errors.offline.hint")).last()).toBeVisible();
+    await capture("show-offline-not-cached");
+  });
+
+  test("long text", async ({ page, t, openApp, openScreen, setOffline, capture }) => {
+    await lengthenText(page);
+    await openApp({ city: "almaty" });
+    await expect(page.getByRole("button", { name: t("playbill:allDates") })).toBeVisible();
+    await capture("playbill-long-text");
+
+    await openScreen("Show", showParams);
+    await page.getByRole("button", { name: t("show:openPoster") }).waitFor();
+    await capture("show-long-text");
+
+    await setOffline(true);
+    await page
+      .getByRole("button", { name: t("show:buy") })
+      .first()
+      .evaluate((element) => element.scrollIntoView({ block: "center" }));
+    await capture("show-long-text-offline");
+  });
+
+  test("no dates", async ({ page, t, openApp, capture }) => {
+    await editResponses(page, /^\/performances$/, (name, value) => (name === "items" ? [] : value));
+    await openApp({ city: "all", path: "/playbill/kyz-zhibek" });
+    await page.getByText(t("show:noDates.message")).scrollIntoViewIfNeeded();
+    await capture("show-no-dates");
+  });
+});

@@ -1,0 +1,105 @@
+import { expect } from "@playwright/test";
+import { continueToCheckout, getHallBox, getTotalButton } from "../support/purchaseSteps";
+import { describeAppVariants, test } from "../support/scenarios";
+import { editResponses, failResponses, holdResponses, lengthenText } from "../support/screenStates";
+
+const performanceId = "kyz-zhibek-almaty-1";
+const POLL_TIMEOUT_MS = 60_000;
+const HOLD_DURATION_MS = 600_000;
+
+describeAppVariants(() => {
+  test("seat map without data", async ({ page, t, openApp, openScreen, capture }) => {
+    await holdResponses(page, /^\/halls/);
+    await openApp({ city: "almaty" });
+    await openScreen("SeatMap", { performanceId });
+    await capture("seat-map-loading");
+
+    await failResponses(page, /^\/halls/);
+    await openApp({ city: "almaty" });
+    await openScreen("SeatMap", { performanceId });
+    await expect(page.getByText(t("errors.other.title"))).toBeVisible();
+    await capture("seat-map-error");
+  });
+
+  test("long text", async ({ page, t, signInViewer, openApp, openScreen, setOffline, capture }) => {
+    await lengthenText(page);
+    await openApp({ city: "almaty", viewer: await signInViewer() });
+    await openScreen("SeatMap", { performanceId });
+    await getHallBox(page);
+    await setOffline(true);
+    await capture("seat-map-long-text-offline");
+
+    await setOffline(false);
+    await page.getByRole("button", { name: t("seatMap:best.open") }).tap();
+    await page.getByRole("button", { name: t("seatMap:best.submit") }).tap();
+    await continueToCheckout(page);
+    await expect(page.getByText(t("checkout:total"))).toBeVisible();
+    await setOffline(true);
+    await capture("checkout-long-text-offline");
+  });
+
+  test("unfinished payment", async ({ page, t, signInViewer, openApp, openScreen, capture }) => {
+    await page.clock.install();
+    await openApp({ city: "almaty", viewer: await signInViewer() });
+    await openScreen("SeatMap", { performanceId: "kyz-zhibek-almaty-2" });
+    await page.getByRole("button", { name: t("seatMap:best.open") }).tap();
+    await page.getByRole("button", { name: t("seatMap:best.submit") }).tap();
+    await continueToCheckout(page);
+    await getTotalButton(page).tap();
+    await expect(page.frameLocator("iframe").getByRole("button").first()).toBeVisible();
+    await page.getByLabel(t("back")).last().tap();
+    await expect(page.getByText(t("checkout:outcomes.checking.message"))).toBeVisible();
+    await page.clock.fastForward(POLL_TIMEOUT_MS);
+    await expect(page.getByRole("button", { name: t("checkout:checkAgain") })).toBeVisible();
+    await capture("payment-unconfirmed");
+
+    await openScreen("Tabs", { screen: "Tickets" });
+    await page.getByText(t("tickets:checkingPayment")).waitFor();
+    await capture("tickets-payment-being-checked");
+  });
+
+  test("hold ends", async ({ page, t, signInViewer, openApp, openScreen, capture }) => {
+    await editResponses(page, /^\/holds$/, (name, value) =>
+      name === "expiresAt" ? new Date(Date.parse(String(value)) - HOLD_DURATION_MS) : value,
+    );
+    await openApp({ city: "almaty", viewer: await signInViewer() });
+    await openScreen("SeatMap", { performanceId });
+    await page.getByRole("button", { name: t("seatMap:best.open") }).tap();
+    await page.getByRole("button", { name: t("seatMap:best.submit") }).tap();
+    await continueToCheckout(page);
+    await expect(page.getByText(t("checkout:holdEnded"))).toBeVisible();
+    await capture("checkout-hold-ended");
+  });
+
+  test("payment returned", async ({
+    page,
+    t,
+    signInViewer,
+    buyTickets,
+    openApp,
+    openScreen,
+    capture,
+  }) => {
+    const viewer = await signInViewer();
+    const order = await buyTickets({ viewer, seatCount: 1 });
+    const failure = {
+      status: "failed",
+      failureReason: "seats_unavailable",
+      refundStatus: "pending",
+    };
+    await editResponses(page, /^\/orders\//, (name, value) =>
+      name === "" ? { ...order, ...failure } : value,
+    );
+    await openApp({ city: "almaty", viewer });
+    await openScreen("PaymentResult", { orderId: order.id });
+    await expect(page.getByText(t("checkout:outcomes.seats_unavailable.message"))).toBeVisible();
+    await capture("payment-returned");
+  });
+
+  test("signed out", async ({ page, t, openApp, openScreen, capture }) => {
+    await openApp({ city: "almaty" });
+    await openScreen("PaymentResult", { orderId: "unknown" });
+    await expect(page.getByText(t("checkout:signedOut.title"))).toBeVisible();
+    await capture("payment-signed-out");
+  });
+});
