@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { createEmailAddress } from "./support/accounts";
+import { confirmDialog } from "./support/adminSteps";
 import { test } from "./support/fixtures";
 
 test.use({ viewport: { width: 1280, height: 800 }, hasTouch: false });
@@ -100,4 +101,27 @@ test("switches the interface and the server's text to Russian", async ({ page, o
 
   await expect(page.getByRole("heading", { name: "Показы" })).toBeVisible();
   await expect(page.getByRole("cell", { name: "Кыз Жибек" }).first()).toBeVisible();
+});
+
+test("deletes a viewer's account and refunds its order", async ({
+  page,
+  api,
+  signInViewer,
+  buyTickets,
+  openAdmin,
+}) => {
+  const viewer = await signInViewer();
+  const order = await buyTickets({ viewer });
+  const session = await openAdmin("admin", "/account-deletion");
+  await page.getByLabel("Viewer's e-mail").fill(viewer.email);
+  await page.getByRole("button", { name: "Find the account" }).click();
+
+  await page.getByRole("button", { name: "Delete account" }).click();
+  await page.getByRole("checkbox", { name: "Refund the orders" }).check();
+  await confirmDialog(page, "Delete account");
+
+  await expect(page.getByText("Account deleted")).toBeVisible();
+  expect(await api.get(`/staff/orders/${order.id}`, { token: session?.token })).toMatchObject({
+    status: expect.stringMatching(/^refund/),
+  });
 });

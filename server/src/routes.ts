@@ -1,6 +1,7 @@
 import type { Route } from "./http/defineRoute.ts";
 import { healthRoute } from "./http/healthRoute.ts";
 import { accountRoutes } from "./modules/accounts/routes.ts";
+import { staffAccountRoutes } from "./modules/accounts/staffRoutes.ts";
 import { auditRoutes } from "./modules/audit/staffRoutes.ts";
 import { authRoutes } from "./modules/auth/routes.ts";
 import { staffAuthRoutes } from "./modules/auth/staffRoutes.ts";
@@ -49,6 +50,7 @@ export const routes: Route[] = [
   ...pageRoutes,
   ...staffAuthRoutes,
   ...staffMemberRoutes,
+  ...staffAccountRoutes,
   ...auditRoutes,
   ...publishingRoutes,
   ...hallRoutes,

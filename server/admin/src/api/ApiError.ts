@@ -1,6 +1,11 @@
 import { getLocale } from "../lib/locale.ts";
 
-type ErrorBody = { code: string; message: string; fields?: Record<string, string> };
+type ErrorBody = {
+  code: string;
+  message: string;
+  fields?: Record<string, string>;
+  zones?: string[];
+};
 
 const unreachableMessages = {
   ru: "Сервер не отвечает. Проверьте подключение и повторите.",
@@ -28,4 +33,10 @@ export class ApiError extends Error {
     this.code = body.code;
     this.body = { ...body, errors: body.fields };
   }
+}
+
+/** For a form without a place for field errors: the fields' messages, or else the general one. */
+export function getErrorMessage(error: Error): string {
+  const fields = error instanceof ApiError ? error.body.fields : undefined;
+  return [...new Set(Object.values(fields ?? {}))].join(" ") || error.message;
 }

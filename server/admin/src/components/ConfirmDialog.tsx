@@ -11,6 +11,7 @@ import {
 import { useMutation } from "@tanstack/react-query";
 import { type FormEvent, type ReactElement, type ReactNode, useState } from "react";
 import { useTranslate } from "react-admin";
+import { getErrorMessage } from "../api/ApiError.ts";
 
 const MAX_REASON_LENGTH = 500;
 
@@ -71,7 +72,9 @@ export function ConfirmDialog({
                 slotProps={{ htmlInput: { maxLength: MAX_REASON_LENGTH } }}
               />
             )}
-            {confirmation.isError && <Alert severity="error">{confirmation.error.message}</Alert>}
+            {confirmation.isError && (
+              <Alert severity="error">{getErrorMessage(confirmation.error)}</Alert>
+            )}
           </Stack>
         </DialogContent>
         <DialogActions>

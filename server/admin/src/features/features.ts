@@ -1,3 +1,4 @@
+import { accountsFeature } from "./accounts/feature.tsx";
 import { auditFeature } from "./audit/feature.tsx";
 import { awardsFeature } from "./awards/feature.tsx";
 import { boxOfficeFeature } from "./boxOffice/feature.tsx";
@@ -21,5 +22,6 @@ export const features: Feature[] = [
   moderationFeature,
   awardsFeature,
   staffFeature,
+  accountsFeature,
   auditFeature,
 ];

@@ -2,17 +2,22 @@ import { eq } from "drizzle-orm";
 import type { AppContext } from "../../context.ts";
 import { type ProfileRow, profiles } from "../../db/schema/profiles.ts";
 import { runTransaction, type Transaction } from "../../db/transaction.ts";
+import { ApiError } from "../../http/errors.ts";
 import { enqueueJob } from "../../jobs/defineJob.ts";
 import { sendEmailJob } from "../../jobs/sendEmailJob.ts";
+import { recordAudit } from "../audit/recordAudit.ts";
 import { erasePostsOfViewer } from "../discussions/erasePosts.ts";
 import { enqueueOrderEmail } from "../orders/emails/orderEmailJob.ts";
 import { lockOrder } from "../orders/lockOrder.ts";
 import { startRefund } from "../orders/requestRefund.ts";
-import { lockOwnProfile } from "../profiles/profiles.ts";
+import { lockOwnProfile, lockProfile } from "../profiles/profiles.ts";
 import { endHoldsOfViewer } from "../seats/holds.ts";
 import { deleteVotesOfViewer } from "../votes/viewerVotes.ts";
 import { renderDeletionEmail } from "./deletionEmail.ts";
+import { accountErrors } from "./errors.ts";
 import { listOpenOrders } from "./openOrders.ts";
+
+type DeletionRequest = { userId: string; shouldRefundOrders: boolean };
 
 async function refundEligibleOrders(tx: Transaction, userId: string, now: Date): Promise<void> {
   for (const openOrder of await listOpenOrders(tx, userId, now)) {
@@ -38,21 +43,42 @@ async function enqueueFinalEmails(tx: Transaction, profile: ProfileRow, now: Dat
   });
 }
 
+/** `profile` must be locked: payments, refunds and check-ins of its orders wait for that lock. */
+async function eraseAccount(
+  tx: Transaction,
+  profile: ProfileRow,
+  { shouldRefundOrders, now }: { shouldRefundOrders: boolean; now: Date },
+): Promise<void> {
+  const { userId } = profile;
+  if (shouldRefundOrders) await refundEligibleOrders(tx, userId, now);
+  await enqueueFinalEmails(tx, profile, now);
+  await endHoldsOfViewer(tx, userId, now);
+  await deleteVotesOfViewer(tx, userId);
+  await erasePostsOfViewer(tx, userId);
+  // Foreign keys delete every row with an `ownerColumn` and set `orders.userId` to null.
+  await tx.delete(profiles).where(eq(profiles.userId, userId));
+}
+
 export async function deleteAccount(
-  { db, clock }: Pick<AppContext, "db" | "clock">,
-  { userId, shouldRefundOrders }: { userId: string; shouldRefundOrders: boolean },
+  { db, clock }: AppContext,
+  { userId, shouldRefundOrders }: DeletionRequest,
 ): Promise<void> {
   await runTransaction(db, async (tx) => {
-    // Payments, refunds and check-ins of this viewer's orders wait for the same lock.
     const profile = await lockOwnProfile(tx, userId);
-    const now = clock.now();
+    await eraseAccount(tx, profile, { shouldRefundOrders, now: clock.now() });
+  });
+}
 
-    if (shouldRefundOrders) await refundEligibleOrders(tx, userId, now);
-    await enqueueFinalEmails(tx, profile, now);
-    await endHoldsOfViewer(tx, userId, now);
-    await deleteVotesOfViewer(tx, userId);
-    await erasePostsOfViewer(tx, userId);
-    // Foreign keys delete every row with an `ownerColumn` and set `orders.userId` to null.
-    await tx.delete(profiles).where(eq(profiles.userId, userId));
+export async function deleteAccountAsStaff(
+  { db, clock }: AppContext,
+  staffId: string,
+  { userId, shouldRefundOrders }: DeletionRequest,
+): Promise<void> {
+  await runTransaction(db, async (tx) => {
+    const profile = await lockProfile(tx, userId);
+    if (!profile) throw new ApiError(accountErrors.notFound);
+    const now = clock.now();
+    await eraseAccount(tx, profile, { shouldRefundOrders, now });
+    await recordAudit(tx, { staffId, action: "viewer.delete", entityId: userId, now });
   });
 }

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { timestampSchema } from "../../http/schemas.ts";
 import { orderPerformanceSchema } from "../orders/schemas.ts";
 
 export const openOrderSchema = z
@@ -13,6 +14,16 @@ export const openOrderSchema = z
     id: "OpenOrder",
     description: "An order that has tickets for a future performance or money to get back.",
   });
+
+export const accountPreviewSchema = z
+  .object({
+    userId: z.string(),
+    email: z.string(),
+    displayName: z.string(),
+    createdAt: timestampSchema,
+    openOrders: z.array(openOrderSchema),
+  })
+  .meta({ id: "AccountPreview" });
 
 export const deletionQuerySchema = z.object({
   refundOrders: z

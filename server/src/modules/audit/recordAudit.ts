@@ -42,6 +42,7 @@ export const auditActions = [
   "post.dismiss_reports",
   "viewer.suspend_posting",
   "viewer.resume_posting",
+  "viewer.delete",
   "thread.reply",
   "thread.close",
 ] as const;

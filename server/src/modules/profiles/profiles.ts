@@ -60,6 +60,14 @@ export async function findOrCreateProfile(
   return requireFound(profile);
 }
 
+export async function findProfileByEmail(
+  db: Queryable,
+  email: string,
+): Promise<ProfileRow | undefined> {
+  const [profile] = await db.select().from(profiles).where(eq(profiles.email, email));
+  return profile;
+}
+
 export async function getProfile(db: Queryable, userId: string): Promise<Profile> {
   const [row] = await db.select().from(profiles).where(eq(profiles.userId, userId));
   const profile = requireFound(row);

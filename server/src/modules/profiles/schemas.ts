@@ -6,7 +6,7 @@ import { badgeIds } from "../rewards/badges.ts";
 
 const MAX_DISPLAY_NAME_LENGTH = 40;
 
-export const notificationTopicSchema = z.enum(notificationTopics).meta({ id: "NotificationTopic" });
+const notificationTopicSchema = z.enum(notificationTopics).meta({ id: "NotificationTopic" });
 
 export const profileSchema = z
   .object({

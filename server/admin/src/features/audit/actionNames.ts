@@ -41,6 +41,7 @@ export const actionNames: Record<AuditAction, Record<AdminLocale, string>> = {
   "post.dismiss_reports": { en: "Reports dismissed", ru: "Жалобы отклонены" },
   "viewer.suspend_posting": { en: "Viewer's posting suspended", ru: "Зрителю запрещено писать" },
   "viewer.resume_posting": { en: "Viewer's posting resumed", ru: "Зрителю снова разрешено писать" },
+  "viewer.delete": { en: "Viewer's account deleted", ru: "Удалён аккаунт зрителя" },
   "thread.reply": { en: "Support reply sent", ru: "Отправлен ответ на обращение" },
   "thread.close": { en: "Support thread closed", ru: "Обращение закрыто" },
 };

@@ -6,7 +6,7 @@ import type { LedgerEntry } from "../../api/generated/types.gen.ts";
 import { StatusChip } from "../../components/StatusChip.tsx";
 import { VenueTime } from "../../components/VenueTime.tsx";
 import { formatKzt } from "../../lib/formatKzt.ts";
-import { PerformanceCell } from "./PerformanceCell.tsx";
+import { PerformanceCell } from "../../components/PerformanceCell.tsx";
 
 const Column = DataTable.Col<LedgerEntry>;
 

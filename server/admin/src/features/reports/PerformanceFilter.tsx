@@ -5,7 +5,7 @@ import { useTranslate } from "react-admin";
 import { listStaffPerformancesOptions } from "../../api/generated/@tanstack/react-query.gen.ts";
 import type { StaffPerformance } from "../../api/generated/types.gen.ts";
 import { formatVenueTime } from "../../lib/formatTime.ts";
-import { PerformanceCell } from "./PerformanceCell.tsx";
+import { PerformanceCell } from "../../components/PerformanceCell.tsx";
 
 const OPTION_COUNT = 50;
 

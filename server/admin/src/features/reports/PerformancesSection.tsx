@@ -10,7 +10,7 @@ import { formatInteger, formatKzt } from "../../lib/formatKzt.ts";
 import { useColors } from "../../theme/useColors.ts";
 import { BarCell } from "./BarCell.tsx";
 import { formatPercent } from "./formatPercent.ts";
-import { PerformanceCell } from "./PerformanceCell.tsx";
+import { PerformanceCell } from "../../components/PerformanceCell.tsx";
 import { ReportTable } from "./ReportTable.tsx";
 
 const Column = DataTable.Col<PerformanceReport>;

@@ -42,7 +42,7 @@ export function ReportTable<Row extends RaRecord>({
           {renderColumns(list.data)}
         </DataTable>
       </Box>
-      <ListPagination rowsPerPageOptions={[10, 25, 50, 100]} />
+      <ListPagination />
     </ListContextProvider>
   );
 }

@@ -1,7 +1,7 @@
 import { Typography } from "@mui/material";
 import type { ReactElement } from "react";
-import { ShowTitle } from "../../components/ShowTitle.tsx";
-import { VenueTime } from "../../components/VenueTime.tsx";
+import { ShowTitle } from "./ShowTitle.tsx";
+import { VenueTime } from "./VenueTime.tsx";
 
 type Props = { showTitle: string; cityName: string; startsAt: string };
 
