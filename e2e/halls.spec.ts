@@ -1,5 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import type { StaffHall, StaffHallSummary } from "../server/admin/src/api/generated/types.gen";
+import { confirmDialog } from "./support/adminSteps";
 import type { Api } from "./support/api";
 import { test } from "./support/fixtures";
 
@@ -171,6 +172,26 @@ test("rejects a new plan that lacks sold seats", async ({ page, openAdmin }) => 
 
   const alert = page.getByRole("alert").filter({ hasText: "Sold and held seats can't be removed" });
   await expect(alert.getByRole("listitem").first()).toHaveText(/row \d+, seat \d+/);
+});
+
+test("asks for the price of a new zone in a hall with performances", async ({
+  page,
+  api,
+  openAdmin,
+}) => {
+  await openAdmin("admin", "/halls/main-hall");
+  await selectFirstSeat(page);
+  await page.getByRole("combobox", { name: "Price zone" }).fill("Royal box");
+  await page.keyboard.press("Enter");
+  await page.getByRole("button", { name: "Save hall" }).click();
+
+  await page.getByRole("dialog").getByLabel("Royal box").fill("30 000");
+  await confirmDialog(page, "Save hall");
+
+  await expect(page.getByText("Hall saved")).toBeVisible();
+  expect(await api.list("/performances")).toContainEqual(
+    expect.objectContaining({ priceByZone: expect.objectContaining({ "Royal box": 30_000 }) }),
+  );
 });
 
 test("deletes a hall without performances", async ({ page, api, openAdmin }) => {

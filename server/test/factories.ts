@@ -6,7 +6,7 @@ import { staffMembers, type StaffRole } from "../src/db/schema/staff.ts";
 import { insertInBatches } from "../src/db/insertInBatches.ts";
 import { createId } from "../src/lib/ids.ts";
 import { createStaffSession, createViewerSession } from "../src/modules/auth/sessions.ts";
-import { createPerformanceSeats } from "../src/modules/seats/seatStates.ts";
+import { createPerformanceSeats } from "../src/modules/seats/seatRows.ts";
 
 /** What the factories need from a test app or a benchmark cluster. */
 export type FactoryApp = Pick<AppContext, "db" | "clock"> & {

@@ -1,7 +1,7 @@
 import { addDays, format, nextSaturday, nextSunday, subDays } from "date-fns";
 import { fromZonedTime, toZonedTime } from "date-fns-tz";
 import { type PerformanceRow, performances } from "../../src/db/schema/catalog.ts";
-import { createPerformanceSeats } from "../../src/modules/seats/seatStates.ts";
+import { createPerformanceSeats } from "../../src/modules/seats/seatRows.ts";
 import { cityData } from "./data/cities.ts";
 import { hallData } from "./data/halls.ts";
 import { type PerformanceData, performanceData } from "./data/performances.ts";

@@ -10,6 +10,8 @@ import type { PerformanceDetails } from "./performanceDetails.ts";
 import type { Performance } from "./schemas.ts";
 
 const REFUND_NOTICE_HOURS = 72;
+/** A performance that has started still has late payments and an audience at the door. */
+export const ACTIVE_HOURS_AFTER_START = 12;
 
 type VenueDetails = Pick<PerformanceDetails, "performance"> & {
   city: Pick<PerformanceDetails["city"], "timeZone">;

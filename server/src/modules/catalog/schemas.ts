@@ -7,12 +7,12 @@ import {
 } from "../../db/schema/catalog.ts";
 import { timestampSchema } from "../../http/schemas.ts";
 
-export const countryCodeSchema = z.enum(countryCodes).meta({ id: "CountryCode" });
+export const priceKztSchema = z.int().min(1).max(10_000_000);
+
+const countryCodeSchema = z.enum(countryCodes).meta({ id: "CountryCode" });
 export const ageRatingSchema = z.enum(ageRatings).meta({ id: "AgeRating" });
-export const showLanguageSchema = z.enum(showLanguages).meta({ id: "ShowLanguage" });
-export const performanceStatusSchema = z
-  .enum(performanceStatuses)
-  .meta({ id: "PerformanceStatus" });
+const showLanguageSchema = z.enum(showLanguages).meta({ id: "ShowLanguage" });
+const performanceStatusSchema = z.enum(performanceStatuses).meta({ id: "PerformanceStatus" });
 
 export const countrySchema = z
   .object({ code: countryCodeSchema, name: z.string(), isPrimary: z.boolean() })
@@ -61,7 +61,7 @@ export const performanceSchema = z
   })
   .meta({ id: "Performance", description: "Every time carries the venue's offset." });
 
-export const hallSeatSchema = z
+const hallSeatSchema = z
   .object({
     seatId: z.string(),
     section: z.string(),

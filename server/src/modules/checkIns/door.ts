@@ -11,12 +11,12 @@ import {
   type PerformanceDetails,
   performanceDetailsColumns,
 } from "../catalog/performanceDetails.ts";
+import { ACTIVE_HOURS_AFTER_START } from "../catalog/performances.ts";
 import { getPosterUrl } from "../catalog/posters.ts";
 import { getScanResult } from "./getScanResult.ts";
 import type { DoorPerformance, DoorTicket, Manifest } from "./schemas.ts";
 import { hashTicketKey } from "./scannerProtocol.ts";
 
-const LISTED_HOURS_AFTER_START = 12;
 const MAX_LISTED_PERFORMANCE_COUNT = 200;
 
 export function serializeDoorPerformance(
@@ -63,7 +63,7 @@ export async function listDoorPerformances(
     .innerJoin(halls, eq(halls.id, performances.hallId))
     .where(
       and(
-        gt(performances.startsAt, subHours(clock.now(), LISTED_HOURS_AFTER_START)),
+        gt(performances.startsAt, subHours(clock.now(), ACTIVE_HOURS_AFTER_START)),
         ne(performances.status, "cancelled"),
       ),
     )

@@ -16,9 +16,9 @@ export const hallErrors = {
     status: 409,
     code: "hall_zones_not_priced",
     messages: {
-      kk: "Осы залдағы алдағы көрсетілімде бұл аймақтардың бағасы жоқ. Бар аймақтарды таңдаңыз немесе жаңа зал құрыңыз.",
-      ru: "В предстоящем показе в этом зале нет цены для этих зон. Используйте прежние зоны или создайте новый зал.",
-      en: "An upcoming performance in this hall has no price for these zones. Use the existing zones, or create a new hall.",
+      kk: "Осы залдағы алдағы көрсетілімде бұл аймақтардың бағасы жоқ. Бағасын көрсетіңіз.",
+      ru: "В предстоящем показе в этом зале нет цены для этих зон. Укажите цену.",
+      en: "An upcoming performance in this hall has no price for these zones. Enter their prices.",
     },
   },
   inUse: {

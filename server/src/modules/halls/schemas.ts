@@ -8,6 +8,7 @@ import {
 import { withMessages } from "../../http/validation.ts";
 import { locales, type LocalizedText } from "../../lib/locale.ts";
 import { translateSection } from "../catalog/halls.ts";
+import { priceKztSchema } from "../catalog/schemas.ts";
 import { ENCODINGS } from "./import/decodeText.ts";
 import { COLUMN_FIELDS } from "./import/detectColumns.ts";
 import { IMPORT_ISSUE_CODES } from "./import/importIssue.ts";
@@ -69,6 +70,10 @@ export const hallInputSchema = z
   .object({
     name: createRequiredLocalizedTextSchema(MAX_HALL_NAME_LENGTH),
     sectionNames: z.record(nameSchema, createLocalizedTextSchema(MAX_NAME_LENGTH)).default({}),
+    priceByNewZone: z
+      .record(nameSchema, priceKztSchema)
+      .optional()
+      .describe("Prices for the zones that the hall's upcoming performances have no price for."),
     seats: z
       .array(plannedSeatSchema)
       .min(1)

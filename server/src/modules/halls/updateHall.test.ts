@@ -18,10 +18,10 @@ async function createHallInUse() {
   const performance = await createPerformance(app);
   const path = `/staff/halls/${performance.hallId}`;
 
-  async function updateSeats(transform) {
+  async function updateSeats(transform, priceByNewZone?) {
     const client = app.request(await createStaff(app));
     const { body: hall } = await client.get(path).expect(200);
-    return client.put(path).send({ ...hall, seats: transform(hall.seats) });
+    return client.put(path).send({ ...hall, seats: transform(hall.seats), priceByNewZone });
   }
   return { app, performance, updateSeats };
 }
@@ -125,6 +125,41 @@ describe("PUT /staff/halls/:id", () => {
     const response = await updateSeats(changeFirstSeat({ zone: "VIP" }));
 
     expect(response.body).toMatchObject({ code: "hall_zones_not_priced", zones: ["VIP"] });
+  });
+
+  it("sells a seat of a new zone at the price sent with the plan", async () => {
+    const { app, performance, updateSeats } = await createHallInUse();
+
+    await updateSeats(changeFirstSeat({ zone: "VIP" }), { VIP: 30_000 });
+
+    const { hold } = await createHold(app, { performance, seatIds: ["s1"] });
+    expect(hold.totalKzt).toBe(30_000);
+  });
+
+  it("keeps a performance's own price when priceByNewZone names its zone", async () => {
+    const { app, performance, updateSeats } = await createHallInUse();
+
+    await updateSeats(addSeat, { A: 1 });
+
+    const response = await app.request().get(`/performances/${performance.id}`);
+    expect(response.body.priceByZone).toEqual(performance.priceByZone);
+  });
+
+  it("removes the price of a zone that no seat has any more", async () => {
+    const { app, performance, updateSeats } = await createHallInUse();
+
+    await updateSeats((seats) => seats.map((seat) => ({ ...seat, zone: "VIP" })), { VIP: 30_000 });
+
+    const response = await app.request().get(`/performances/${performance.id}`);
+    expect(response.body.priceByZone).toEqual({ VIP: 30_000 });
+  });
+
+  it.each([0, -1, 99.5, 10_000_001])("returns 400 for a new zone priced at %d", async (price) => {
+    const { updateSeats } = await createHallInUse();
+
+    const response = await updateSeats(changeFirstSeat({ zone: "VIP" }), { VIP: price });
+
+    expect(response.status).toBe(400);
   });
 
   it("fails a late payment for a seat that was removed after its hold", async () => {

@@ -13,18 +13,19 @@ import { performanceSeats } from "../../db/schema/seats.ts";
 import { runTransaction, type Transaction } from "../../db/transaction.ts";
 import { ApiError } from "../../http/errors.ts";
 import { recordAudit } from "../audit/recordAudit.ts";
+import { ACTIVE_HOURS_AFTER_START } from "../catalog/performances.ts";
+import { updatePerformanceSeats } from "../seats/seatRows.ts";
 import { assignSeatIds } from "./assignSeatIds.ts";
 import { hallErrors } from "./errors.ts";
 import { lockHall } from "./hallQueries.ts";
 import { findDisplacedSeats } from "./plan/findDisplacedSeats.ts";
 import type { HallInput } from "./schemas.ts";
 import { selectSectionNames } from "./selectSectionNames.ts";
+import { updateZonePrices } from "./updateZonePrices.ts";
 
-/** A performance that has started still has late payments and an audience at the door. */
-export const ACTIVE_HOURS_AFTER_START = 12;
 const MAX_REPORTED_SEAT_COUNT = 20;
 
-/** Replaces a hall's plan, and the seat rows of its upcoming performances with it. */
+/** Replaces a hall's plan, and the prices and seat rows of its upcoming performances with it. */
 export function updateHall(
   { db, clock }: AppContext,
   staffId: string,
@@ -39,25 +40,14 @@ export function updateHall(
     const activePerformances = await listActivePerformances(tx, hallId, now);
     const performanceIds = activePerformances.map((performance) => performance.id);
 
+    // Prices first: a payment also locks its performance before its seats.
+    await updateZonePrices(tx, activePerformances, input);
     await lockUntakenSeats(tx, performanceIds, findDisplacedSeats(oldSeats, input.seats), now);
-    assertZonesPriced(activePerformances, seats);
 
     const addedSeatIds = subtractSeatIds(seats, oldSeats);
     const removedSeatIds = subtractSeatIds(oldSeats, seats);
     for (const performanceId of performanceIds) {
-      await tx
-        .delete(performanceSeats)
-        .where(
-          and(
-            eq(performanceSeats.performanceId, performanceId),
-            inArray(performanceSeats.seatId, removedSeatIds),
-          ),
-        );
-      await insertInBatches(
-        tx,
-        performanceSeats,
-        addedSeatIds.map((seatId) => ({ performanceId, seatId })),
-      );
+      await updatePerformanceSeats(tx, performanceId, { addedSeatIds, removedSeatIds });
     }
     await tx.delete(hallSeats).where(eq(hallSeats.hallId, hallId));
     await insertInBatches(tx, hallSeats, seats);
@@ -138,13 +128,6 @@ async function lockUntakenSeats(
       .map(({ section, row, label }) => ({ section, row, label })),
     seatCount: takenSeats.length,
   });
-}
-
-function assertZonesPriced(activePerformances: PerformanceRow[], seats: HallSeatRow[]): void {
-  const zones = [...new Set(seats.map((seat) => seat.zone))].filter((zone) =>
-    activePerformances.some(({ priceByZone }) => !Object.hasOwn(priceByZone, zone)),
-  );
-  if (zones.length > 0) throw new ApiError(hallErrors.zonesNotPriced, { zones });
 }
 
 function subtractSeatIds(seats: HallSeatRow[], excludedSeats: HallSeatRow[]): string[] {

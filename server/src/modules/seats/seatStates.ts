@@ -1,6 +1,5 @@
 import { and, eq, gt, inArray, lte, or, type SQL, sql } from "drizzle-orm";
 import type { Queryable } from "../../db/client.ts";
-import { hallSeats, type PerformanceRow } from "../../db/schema/catalog.ts";
 import { performanceSeats } from "../../db/schema/seats.ts";
 import { bindParameter, defineStatement, matchAnyOf } from "../../db/statement.ts";
 import type { Transaction } from "../../db/transaction.ts";
@@ -76,16 +75,6 @@ const selectHoldIds = defineStatement((db) =>
     .where(matchSelection())
     .prepare(),
 );
-
-/** Adds a free seat row for each seat of the performance's hall. */
-export async function createPerformanceSeats(
-  db: Queryable,
-  { id, hallId }: Pick<PerformanceRow, "id" | "hallId">,
-): Promise<void> {
-  await db.execute(sql`
-    insert into ${performanceSeats} (performance_id, seat_id)
-    select ${id}, ${hallSeats.seatId} from ${hallSeats} where ${hallSeats.hallId} = ${hallId}`);
-}
 
 /** Holds those of the seats that are available and returns their number. Roll back when it is short. */
 export async function markSeatsHeld(

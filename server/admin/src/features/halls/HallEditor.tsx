@@ -4,24 +4,30 @@ import { type ReactElement, useState } from "react";
 import { Form, useNotify, useTranslate } from "react-admin";
 import type { FieldValues } from "react-hook-form";
 import { useNavigate } from "react-router-dom";
+import { ApiError } from "../../api/ApiError.ts";
 import { createHall, updateHall } from "../../api/generated/sdk.gen.ts";
 import type { PlannedSeat, StaffHall } from "../../api/generated/types.gen.ts";
 import { LocalizedTextInput } from "../../components/LocalizedTextInput.tsx";
 import { Page } from "../../components/Page.tsx";
 import { Section } from "../../components/Section.tsx";
+import {
+  SAVED_LOCATION_STATE,
+  UnsavedChangesGuard,
+} from "../../components/UnsavedChangesGuard.tsx";
 import { type LocalizedText, translateText } from "../../lib/locale.ts";
 import { DeleteHallButton } from "./DeleteHallButton.tsx";
+import { NewZonePricesDialog } from "./NewZonePricesDialog.tsx";
 import { PlanEditor } from "./plan/PlanEditor.tsx";
 import { usePlanHistory } from "./plan/usePlanHistory.ts";
 import { PlanSource } from "./PlanSource.tsx";
 import { RequestError } from "./RequestError.tsx";
 import { SectionTranslations } from "./SectionTranslations.tsx";
-import {
-  SAVED_LOCATION_STATE,
-  UnsavedChangesGuard,
-} from "../../components/UnsavedChangesGuard.tsx";
 
 const FORM_ID = "hall-form";
+
+function getUnpricedZones(error: Error | null): string[] | undefined {
+  return error instanceof ApiError ? error.body.zones : undefined;
+}
 
 /** Creates a hall, or edits `hall`. */
 export function HallEditor({ hall }: { hall?: StaffHall }): ReactElement {
@@ -37,13 +43,17 @@ export function HallEditor({ hall }: { hall?: StaffHall }): ReactElement {
   const [sourceVersion, setSourceVersion] = useState(0);
   const { seats } = history;
 
-  const saving = useMutation({
-    mutationFn: (name: LocalizedText) => {
-      const body = { name, sectionNames: Object.fromEntries(sectionNames), seats };
-      return hall ? updateHall({ path: { id: hall.id }, body }) : createHall({ body });
-    },
-    onSuccess: () => returnToList("halls.editor.saved"),
-  });
+  const saving = useMutation({ mutationFn: (name: LocalizedText) => saveHall(name) });
+  const unpricedZones = getUnpricedZones(saving.error);
+
+  async function saveHall(
+    name: LocalizedText,
+    priceByNewZone?: Record<string, number>,
+  ): Promise<void> {
+    const body = { name, sectionNames: Object.fromEntries(sectionNames), seats, priceByNewZone };
+    await (hall ? updateHall({ path: { id: hall.id }, body }) : createHall({ body }));
+    returnToList("halls.editor.saved");
+  }
 
   function returnToList(messageKey: string): void {
     void queryClient.invalidateQueries({ queryKey: ["halls"] });
@@ -58,7 +68,7 @@ export function HallEditor({ hall }: { hall?: StaffHall }): ReactElement {
 
   return (
     <Page
-      title={hall ? translateText(hall.name) : translate("halls.list.create")}
+      title={hall ? translateText(hall.name) : translate("halls.list.createTitle")}
       backPath="/halls"
       actions={
         <>
@@ -81,7 +91,16 @@ export function HallEditor({ hall }: { hall?: StaffHall }): ReactElement {
         description={translate("halls.unsavedChanges")}
         hasChanges={hasTypedText || history.canUndo}
       />
-      {saving.error && <RequestError error={saving.error} />}
+      {saving.isError &&
+        (unpricedZones ? (
+          <NewZonePricesDialog
+            zones={unpricedZones}
+            onConfirm={(priceByNewZone) => saveHall(saving.variables, priceByNewZone)}
+            onClose={saving.reset}
+          />
+        ) : (
+          <RequestError error={saving.error} />
+        ))}
       {hall && hall.performanceCount > 0 && !saving.error && (
         <Alert severity="info">{translate("halls.editor.inUse")}</Alert>
       )}

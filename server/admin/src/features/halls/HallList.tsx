@@ -1,10 +1,9 @@
-import AddOutlined from "@mui/icons-material/AddOutlined";
 import EventSeatOutlined from "@mui/icons-material/EventSeatOutlined";
-import { Button, Stack, Typography } from "@mui/material";
+import { Stack, Typography } from "@mui/material";
 import type { ReactElement } from "react";
 import { DataTable, SearchInput, useTranslate } from "react-admin";
-import { Link } from "react-router-dom";
 import type { StaffHallSummary } from "../../api/generated/types.gen.ts";
+import { CreateLink } from "../../components/CreateLink.tsx";
 import { EmptyState } from "../../components/EmptyState.tsx";
 import { ListPage } from "../../components/ListPage.tsx";
 import { getZoneColor } from "../../components/SeatMap/zoneColors.ts";
@@ -15,16 +14,11 @@ const filters = [<SearchInput key="q" source="q" alwaysOn />];
 
 export function HallList(): ReactElement {
   const translate = useTranslate();
-  const createButton = (
-    <Button component={Link} to="/halls/create" variant="contained" startIcon={<AddOutlined />}>
-      {translate("halls.list.create")}
-    </Button>
-  );
   return (
     <ListPage
       title={translate("halls.menu.halls")}
       subtitle={translate("halls.list.subtitle")}
-      actions={createButton}
+      actions={<CreateLink resource="halls" label={translate("halls.list.create")} />}
       filters={filters}
       sort={{ field: "createdAt", order: "DESC" }}
       empty={
@@ -32,7 +26,6 @@ export function HallList(): ReactElement {
           icon={EventSeatOutlined}
           title={translate("halls.list.emptyTitle")}
           description={translate("halls.list.emptyDescription")}
-          action={createButton}
         />
       }
     >

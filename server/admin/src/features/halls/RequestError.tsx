@@ -8,17 +8,15 @@ type ErrorDetails = {
   fields?: Record<string, string>;
   seats?: Pick<PlannedSeat, "section" | "row" | "label">[];
   seatCount?: number;
-  zones?: string[];
 };
 
-/** A failed request, with the seats, zones or fields that the server names. */
+/** A failed request, with the seats or fields that the server names. */
 export function RequestError({ error }: { error: Error }): ReactElement {
   const translate = useTranslate();
   const details: ErrorDetails = error instanceof ApiError ? error.body : {};
-  const { fields = {}, seats = [], seatCount = 0, zones = [] } = details;
+  const { fields = {}, seats = [], seatCount = 0 } = details;
   const lines = [
     ...seats.map((seat) => translate("seatMap.seat", seat)),
-    ...zones,
     ...new Set(Object.values(fields)),
   ];
   if (seatCount > seats.length) {

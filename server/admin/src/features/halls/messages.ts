@@ -28,8 +28,9 @@ const en = {
       unused: "Not used",
     },
     list: {
-      subtitle: "The seating plans that viewers choose their seats from",
-      create: "New hall",
+      subtitle: "The seating plans that viewers choose their seats from.",
+      create: "Add a hall",
+      createTitle: "New hall",
       emptyTitle: "No halls yet",
       emptyDescription: "Import the venue's seating plan, or build one from sections and rows.",
       seats: "Seats",
@@ -45,6 +46,11 @@ const en = {
       deleteDescription: "Its seating plan will be deleted too. This can't be undone.",
       inUse:
         "This hall has performances. Changes apply to the upcoming ones at once; sold and held seats must stay where they are.",
+    },
+    newZones: {
+      title: "Prices for the new zones",
+      description:
+        "Upcoming performances in this hall will sell these zones at the prices you enter here. You can then change a price on each performance's page.",
     },
     source: {
       title: "Seats",
@@ -106,8 +112,9 @@ const ru: typeof en = {
       unused: "Не используется",
     },
     list: {
-      subtitle: "Схемы, на которых зрители выбирают места",
-      create: "Новый зал",
+      subtitle: "Схемы, на которых зрители выбирают места.",
+      create: "Добавить зал",
+      createTitle: "Новый зал",
       emptyTitle: "Залов пока нет",
       emptyDescription:
         "Загрузите схему, которую прислала площадка, или соберите её из секторов и рядов.",
@@ -124,6 +131,11 @@ const ru: typeof en = {
       deleteDescription: "Схема зала тоже будет удалена. Отменить это нельзя.",
       inUse:
         "В этом зале есть показы. Изменения сразу коснутся предстоящих; проданные и забронированные места должны остаться как есть.",
+    },
+    newZones: {
+      title: "Цены для новых зон",
+      description:
+        "На предстоящих показах в этом зале места этих зон поступят в продажу по указанным ценам. Потом цену можно изменить на странице каждого показа.",
     },
     source: {
       title: "Места",

@@ -1,5 +1,6 @@
 import { and, count, eq, gt, inArray, lte, or, type SQL, sql } from "drizzle-orm";
 import type { AppContext } from "../../../context.ts";
+import type { Queryable } from "../../../db/client.ts";
 import { containsTranslation } from "../../../db/localizedText.ts";
 import {
   cities,
@@ -78,12 +79,28 @@ function serializePerformance(
   };
 }
 
+/** Matches each show and city once, not once per performance. */
+function matchText(db: Queryable, text: string): SQL | undefined {
+  const showIds = db
+    .select({ id: shows.id })
+    .from(shows)
+    .where(containsTranslation(shows.title, text));
+  const cityIds = db
+    .select({ id: cities.id })
+    .from(cities)
+    .where(containsTranslation(cities.name, text));
+  return or(
+    inArray(performances.showId, showIds),
+    inArray(performances.cityId, cityIds),
+    containsTranslation(performances.venueName, text),
+  );
+}
+
 function createCondition(
+  { db, clock }: AppContext,
   { ids, showId, cityId, hallId, period, q }: PerformanceQuery,
-  now: Date,
 ): SQL | undefined {
-  const latestEndedStart = sql`${sql.param(now, performances.startsAt)} - interval ${shows.durationMin} minute`;
-  const searchedColumns = [shows.title, cities.name, performances.venueName];
+  const latestEndedStart = sql`${sql.param(clock.now(), performances.startsAt)} - interval ${shows.durationMin} minute`;
   return and(
     ids && inArray(performances.id, ids),
     showId ? eq(performances.showId, showId) : undefined,
@@ -91,7 +108,7 @@ function createCondition(
     hallId ? eq(performances.hallId, hallId) : undefined,
     period === "upcoming" ? gt(performances.startsAt, latestEndedStart) : undefined,
     period === "past" ? lte(performances.startsAt, latestEndedStart) : undefined,
-    q ? or(...searchedColumns.map((column) => containsTranslation(column, q))) : undefined,
+    q ? matchText(db, q) : undefined,
   );
 }
 
@@ -100,18 +117,29 @@ export async function listPerformances(
   query: PerformanceQuery,
   locale: Locale,
 ): Promise<{ items: StaffPerformance[]; total: number }> {
-  const condition = createCondition(query, context.clock.now());
+  const { db } = context;
+  const condition = createCondition(context, query);
+  const order = [
+    getPageOrder(query, { startsAt: performances.startsAt }),
+    getPageOrder(query, { id: performances.id }),
+  ];
+  const isOwnShow = eq(shows.id, performances.showId);
+  // The page is chosen first, so that seats are counted only for its rows.
+  const [page, [totals]] = await Promise.all([
+    db
+      .select({ id: performances.id })
+      .from(performances)
+      .innerJoin(shows, isOwnShow)
+      .where(condition)
+      .orderBy(...order)
+      .limit(query.perPage)
+      .offset(getPageOffset(query)),
+    db.select({ total: count() }).from(performances).innerJoin(shows, isOwnShow).where(condition),
+  ]);
+  const performanceIds = page.map(({ id }) => id);
   const rows = await selectPerformances(context)
-    .where(condition)
-    .orderBy(getPageOrder(query, { startsAt: performances.startsAt }), performances.id)
-    .limit(query.perPage)
-    .offset(getPageOffset(query));
-  const [totals] = await context.db
-    .select({ total: count() })
-    .from(performances)
-    .innerJoin(shows, eq(shows.id, performances.showId))
-    .innerJoin(cities, eq(cities.id, performances.cityId))
-    .where(condition);
+    .where(inArray(performances.id, performanceIds))
+    .orderBy(...order);
   return {
     items: rows.map((row) => serializePerformance(context, row, locale)),
     total: totals?.total ?? 0,

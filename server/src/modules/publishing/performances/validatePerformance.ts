@@ -9,10 +9,9 @@ import {
 } from "../../../db/schema/catalog.ts";
 import type { Transaction } from "../../../db/transaction.ts";
 import { ValidationError } from "../../../http/errors.ts";
+import { priceKztSchema } from "../../catalog/schemas.ts";
 import { describeMissingPrices, publishingFieldMessages } from "../errors.ts";
 import type { PerformanceInput } from "./schemas.ts";
-
-const MAX_PRICE_KZT = 10_000_000;
 
 type References = Pick<PerformanceRow, "showId" | "cityId" | "hallId">;
 
@@ -38,15 +37,6 @@ export async function lockReferences(
   return { timeZone: city.timeZone };
 }
 
-function isValidPrice(priceKzt: unknown): priceKzt is number {
-  return (
-    typeof priceKzt === "number" &&
-    Number.isInteger(priceKzt) &&
-    priceKzt > 0 &&
-    priceKzt <= MAX_PRICE_KZT
-  );
-}
-
 /** Returns a price for each zone of the hall, or throws naming the zones that lack a valid one. */
 export async function resolveZonePrices(
   tx: Transaction,
@@ -59,8 +49,8 @@ export async function resolveZonePrices(
   const prices: Record<string, number> = {};
   const unpricedZones: string[] = [];
   for (const { zone } of zoneRows) {
-    const priceKzt = priceByZone[zone];
-    if (isValidPrice(priceKzt)) prices[zone] = priceKzt;
+    const price = priceKztSchema.safeParse(priceByZone[zone]);
+    if (price.success) prices[zone] = price.data;
     else unpricedZones.push(zone);
   }
   if (unpricedZones.length > 0)

@@ -7,7 +7,7 @@ import { ApiError, requireFound } from "../../../http/errors.ts";
 import { enqueueJob } from "../../../jobs/defineJob.ts";
 import { createId } from "../../../lib/ids.ts";
 import { recordAudit } from "../../audit/recordAudit.ts";
-import { createPerformanceSeats } from "../../seats/seatStates.ts";
+import { createPerformanceSeats, replacePerformanceSeats } from "../../seats/seatRows.ts";
 import { hasSales, isUpcoming } from "../conditions.ts";
 import { publishingErrors, rethrowIfReferenced } from "../errors.ts";
 import { formatLocalTime, parseLocalTime } from "../localTime.ts";
@@ -136,10 +136,7 @@ export async function updatePerformance(
   assertSalesOpenBeforeStart(changes);
 
   await tx.update(performances).set(changes).where(eq(performances.id, id));
-  if (isHallChanged) {
-    await tx.delete(performanceSeats).where(eq(performanceSeats.performanceId, id));
-    await createPerformanceSeats(tx, { id, hallId: input.hallId });
-  }
+  if (isHallChanged) await replacePerformanceSeats(tx, { id, hallId: input.hallId });
   if (isTourStopChanged) await announceIfFirstInCity(tx, input, now);
   await recordAudit(tx, { ...author, action: "performance.update", entityId: id });
 }

@@ -7,7 +7,7 @@ import { enqueueJobs } from "../../../jobs/defineJob.ts";
 import { formatVenueIso } from "../../../lib/format.ts";
 import { createId } from "../../../lib/ids.ts";
 import { recordAudit } from "../../audit/recordAudit.ts";
-import { ACTIVE_HOURS_AFTER_START } from "../../halls/updateHall.ts";
+import { ACTIVE_HOURS_AFTER_START } from "../../catalog/performances.ts";
 import { publishingErrors, publishingFieldMessages } from "../errors.ts";
 import { parseLocalTime } from "../localTime.ts";
 import {

@@ -1,22 +1,14 @@
 import { Box, MenuItem, TextField, Typography } from "@mui/material";
 import type { ReactElement } from "react";
 import { useTranslate } from "react-admin";
-import type { HallImportIssue, HallImportResult } from "../../../api/generated/types.gen.ts";
+import {
+  COLUMN_FIELDS,
+  type ColumnField,
+} from "../../../../../src/modules/halls/import/detectColumns.ts";
+import type { HallImportResult } from "../../../api/generated/types.gen.ts";
 
-type ColumnField = NonNullable<HallImportIssue["field"]>;
 export type ColumnMapping = Partial<Record<ColumnField, number>>;
 
-const FIELDS: ColumnField[] = [
-  "section",
-  "row",
-  "seat",
-  "lastSeat",
-  "seatCount",
-  "zone",
-  "x",
-  "y",
-  "wheelchair",
-];
 const UNUSED = "unused";
 
 type Props = {
@@ -50,10 +42,10 @@ export function ColumnMappingTable({ columns, mapping, onChange }: Props): React
               select
               fullWidth
               label={header || translate("halls.import.column", { number: index + 1 })}
-              value={FIELDS.find((field) => mapping[field] === index) ?? UNUSED}
+              value={COLUMN_FIELDS.find((field) => mapping[field] === index) ?? UNUSED}
               onChange={(event) => assignField(index, event.target.value)}
             >
-              {[...FIELDS, UNUSED].map((field) => (
+              {[...COLUMN_FIELDS, UNUSED].map((field) => (
                 <MenuItem key={field} value={field}>
                   {translate(`halls.fields.${field}`)}
                 </MenuItem>
