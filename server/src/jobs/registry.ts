@@ -1,7 +1,7 @@
 import { accountJobs } from "../modules/accounts/jobs.ts";
 import { awardJobs, awardTasks } from "../modules/awards/jobs.ts";
 import { orderJobs, orderTasks } from "../modules/orders/jobs.ts";
-import { publishingJobs } from "../modules/publishing/jobs.ts";
+import { publishingJobs, publishingTasks } from "../modules/publishing/jobs.ts";
 import { seatAlertTasks } from "../modules/seatAlerts/jobs.ts";
 import type { Job, PeriodicTask } from "./defineJob.ts";
 import { deleteExpiredRowsTask } from "./deleteExpiredRows.ts";
@@ -18,6 +18,7 @@ export const jobDefinitions: Job<unknown>[] = [
 export const periodicTasks: PeriodicTask[] = [
   ...orderTasks,
   ...awardTasks,
+  ...publishingTasks,
   ...seatAlertTasks,
   deleteExpiredRowsTask,
 ];
