@@ -21,6 +21,8 @@ it("describes the linked order in the venue's time", async () => {
   const { thread } = await createSupportThread(app, { viewer, orderId: order.id });
   expect(thread.order).toMatchObject({
     number: order.number,
+    kind: "purchase",
+    status: "paid",
     showTitle: "Kyz Zhibek",
     startsAt: "2027-03-11T15:00:00+05:00",
   });

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { orderStatuses } from "../../db/schema/orders.ts";
+import { orderKinds, orderStatuses } from "../../db/schema/orders.ts";
 import { supportTopics, threadStatuses } from "../../db/schema/support.ts";
 import { createMessageTextSchema } from "../../http/messageText.ts";
 import { pageQuerySchema } from "../../http/pagination.ts";
@@ -24,6 +24,7 @@ const linkedOrderSchema = z
   .object({
     id: z.string(),
     number: z.string(),
+    kind: z.enum(orderKinds),
     status: z.enum(orderStatuses),
     totalKzt: z.int(),
     seatCount: z.int(),

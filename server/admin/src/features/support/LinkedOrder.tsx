@@ -7,11 +7,15 @@ import { Money } from "../../components/Money.tsx";
 import { Section } from "../../components/Section.tsx";
 import { ShowTitle } from "../../components/ShowTitle.tsx";
 import { VenueTime } from "../../components/VenueTime.tsx";
+import { OrderStatusChip } from "../boxOffice/orders/OrderStatusChip.tsx";
 
 export function LinkedOrder({ order }: Pick<StaffSupportThread, "order">): ReactElement {
   const translate = useTranslate();
   return (
-    <Section title={translate("support.order")}>
+    <Section
+      title={translate("support.order")}
+      actions={order && <OrderStatusChip order={order} />}
+    >
       {order ? (
         <Stack gap={0.5} alignItems="start">
           <TextLink component={Link} to={`/orders/${order.id}`} fontWeight={700} underline="hover">

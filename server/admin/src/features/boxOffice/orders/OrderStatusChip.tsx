@@ -15,12 +15,14 @@ const toneByStatus = {
   withdrawn: "neutral",
 } satisfies Record<string, StatusTone>;
 
-function getShownStatus(order: StaffOrderSummary): keyof typeof toneByStatus {
+type Order = Pick<StaffOrderSummary, "kind" | "status"> & { isRefundOverdue?: boolean };
+
+function getShownStatus(order: Order): keyof typeof toneByStatus {
   if (order.kind === "invitation") return order.status === "paid" ? "invited" : "withdrawn";
   return order.isRefundOverdue ? "refund_overdue" : order.status;
 }
 
-export function OrderStatusChip({ order }: { order: StaffOrderSummary }): ReactElement {
+export function OrderStatusChip({ order }: { order: Order }): ReactElement {
   const translate = useTranslate();
   const status = getShownStatus(order);
   return (
