@@ -10,6 +10,7 @@ it.each([
   "ПРИМЕР.РФ",
   "Продам (example.kz), недорого",
   "aida@example.kz",
+  "What a great.show",
   "example\u200b.kz",
 ])("finds a link in %j", (text) => {
   expect(containsLink(text)).toBe(true);

@@ -2,7 +2,7 @@ import { subDays } from "date-fns";
 import { describe, expect, it } from "vitest";
 import { changeSeats, createInvitation } from "../../../test/boxOffice.ts";
 import { createTestApp, TEST_START_TIME } from "../../../test/createTestApp.ts";
-import { createPerformance, createStaff } from "../../../test/factories.ts";
+import { createHall, createPerformance, createStaff } from "../../../test/factories.ts";
 import { createPaidOrder, getSeatStates } from "../../../test/purchases.ts";
 
 async function sendInvitation(app, performance, body = {}) {
@@ -13,6 +13,17 @@ async function sendInvitation(app, performance, body = {}) {
 }
 
 describe("an invitation", () => {
+  it.each([
+    [30, 201],
+    [31, 400],
+  ])("for %i seats returns %i", async (seatCount, expectedStatus) => {
+    const app = await createTestApp();
+    const hall = await createHall(app, { seatCount });
+    const performance = await createPerformance(app, { hallId: hall.id });
+    const seatIds = Array.from({ length: seatCount }, (_, index) => `s${index + 1}`);
+    expect((await sendInvitation(app, performance, { seatIds })).status).toBe(expectedStatus);
+  });
+
   it("is a paid order of 0 ₸ with a ticket for each seat", async () => {
     const app = await createTestApp();
     const { order, tickets } = await createInvitation(app, { seatIds: ["s1", "s2", "s2"] });
