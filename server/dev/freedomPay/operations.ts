@@ -37,7 +37,7 @@ function createDeclineResponse(code: string, description: string): Message {
   });
 }
 
-export function getPaymentUrl(context: ProviderContext, payment: FakePayment): string {
+function getPaymentUrl(context: ProviderContext, payment: FakePayment): string {
   return `${context.url}${PAYMENT_PAGE_PATH}?customer=${payment.paymentId}`;
 }
 

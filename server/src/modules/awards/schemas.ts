@@ -24,7 +24,7 @@ const seasonFields = {
   closedAt: timestampSchema.nullable(),
 };
 
-export const awardSeasonSchema = z
+const awardSeasonSchema = z
   .object({
     ...seasonFields,
     title: z.string(),

@@ -8,7 +8,7 @@ import { countDays, type Period } from "./period.ts";
 
 const MAX_PERIOD_DAYS = 366;
 
-export const entryTypes = ["payment", "refund"] as const;
+const entryTypes = ["payment", "refund"] as const;
 export type EntryType = (typeof entryTypes)[number];
 
 const dateSchema = z.iso.date().startsWith("20").describe("A day in UTC+5, included.");
