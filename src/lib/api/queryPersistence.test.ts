@@ -3,6 +3,7 @@ import { renderApp } from "@dev/testing/renderApp";
 import { waitForQueryPersistence } from "@dev/testing/waitForQueryPersistence";
 import { readJson, storageKeys, writeJson } from "@/lib/storage/storage";
 import { setLanguage } from "@/store/settingsSlice";
+import { PERSIST_PRIVATE } from "./queryClient";
 
 const SIX_WEEKS_MS = 42 * 24 * 60 * 60 * 1000;
 const cityPicker = { route: "CityPicker", params: { purpose: "playbill" } };
@@ -62,4 +63,26 @@ it("starts when the stored cache is corrupt", async () => {
   await renderApp({ ...cityPicker, prepare: () => writeJson(storageKeys.queryCache, "corrupt") });
 
   expect(await screen.findByText("Astana")).toBeOnTheScreen();
+});
+
+it("omits the private query that would exceed Android's 2 MB value limit", async () => {
+  const { queryClient } = await renderCachedCities();
+  const megabyteOfText = "қ".repeat(500_000);
+
+  for (const name of ["first", "second"]) {
+    await queryClient.fetchQuery({
+      queryKey: [name],
+      queryFn: () => megabyteOfText,
+      ...PERSIST_PRIVATE,
+    });
+  }
+  await queryClient.fetchQuery({ queryKey: ["last"], queryFn: () => "small", ...PERSIST_PRIVATE });
+
+  await waitFor(async () => {
+    const { queries } = (await readJson(storageKeys.queryCache)).clientState;
+    expect(queries.at(-1).queryKey).toEqual(["last"]);
+  });
+  const storedJson = JSON.stringify(await readJson(storageKeys.queryCache));
+  expect(Buffer.byteLength(storedJson)).toBeLessThan(2_000_000);
+  expect(storedJson.includes("Astana")).toBe(true);
 });

@@ -10,13 +10,17 @@ import {
 import { storageKeys } from "@/lib/storage/storage";
 
 const MAX_AGE_MS = 180 * 24 * 60 * 60 * 1000;
+/** Android cannot read an AsyncStorage value over 2 MB, and a failed read discards the whole cache. */
+const MAX_CACHE_BYTES = 1_800_000;
+
+type StoredQuery = PersistedClient["clientState"]["queries"][number];
 
 function createPersister(): Persister {
   return createAsyncStoragePersister({
     storage: AsyncStorage,
     key: storageKeys.queryCache,
     throttleTime: 100,
-    serialize: serializeWithoutErrors,
+    serialize: serializeClient,
   });
 }
 
@@ -46,11 +50,34 @@ export function startPersistingQueries(queryClient: QueryClient): () => void {
   });
 }
 
+function serializeClient(persistedClient: PersistedClient): string {
+  const queries = selectWithinSizeLimit(persistedClient.clientState.queries.map(omitErrors));
+  return JSON.stringify({ ...persistedClient, clientState: { mutations: [], queries } });
+}
+
 /** A serialized axios error contains the request's bearer token. */
-function serializeWithoutErrors(persistedClient: PersistedClient): string {
-  const queries = persistedClient.clientState.queries.map((query) => ({
+function omitErrors(query: StoredQuery): StoredQuery {
+  return {
     ...query,
     state: { ...query.state, status: "success", error: null, fetchFailureReason: null },
-  }));
-  return JSON.stringify({ ...persistedClient, clientState: { mutations: [], queries } });
+  };
+}
+
+/** The catalog has priority, then the most recently updated queries. */
+function selectWithinSizeLimit(queries: StoredQuery[]): StoredQuery[] {
+  const getRank = (query: StoredQuery): number => (query.meta?.persistence === "public" ? 0 : 1);
+  const queriesByPriority = [...queries].sort(
+    (left, right) =>
+      getRank(left) - getRank(right) || right.state.dataUpdatedAt - left.state.dataUpdatedAt,
+  );
+
+  const selectedQueries = new Set<StoredQuery>();
+  let remainingBytes = MAX_CACHE_BYTES;
+  for (const query of queriesByPriority) {
+    const byteCount = new TextEncoder().encode(JSON.stringify(query)).length;
+    if (byteCount > remainingBytes) continue;
+    remainingBytes -= byteCount;
+    selectedQueries.add(query);
+  }
+  return queries.filter((query) => selectedQueries.has(query));
 }
