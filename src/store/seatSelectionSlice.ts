@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { recordOrderResult, restorePurchase } from "./purchaseSlice";
+import { clearSession } from "./sessionSlice";
 
-/** The selected seat ids by performance id. Not private: it outlives a guest's sign-in. */
+/** The selected seat ids by performance id. They outlive a guest's sign-in, but not a sign-out. */
 type SeatSelectionState = Record<string, string[] | undefined>;
 
 const initialState: SeatSelectionState = {};
@@ -17,6 +18,7 @@ export const seatSelectionSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
+      .addCase(clearSession, () => initialState)
       .addCase(restorePurchase, (state, { payload: { holds } }) => {
         for (const hold of holds) state[hold.performanceId] = hold.seatIds;
       })

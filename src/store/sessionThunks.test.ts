@@ -2,11 +2,13 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { createToken } from "@dev/apiServer/fixtures/auth";
 import { createProfile } from "@dev/apiServer/fixtures/profile";
+import { createSupportThread } from "@dev/apiServer/fixtures/support";
 import { completeSignIn } from "@dev/testing/completeSignIn";
 import { renderApp } from "@dev/testing/renderApp";
 import { waitForQueryPersistence } from "@dev/testing/waitForQueryPersistence";
 import { getProfileOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
 import { getPrivateKey, readJson, writeJson } from "@/lib/storage/storage";
+import { selectSeatIds, setSelectedSeatIds } from "./seatSelectionSlice";
 import { signOut } from "./sessionThunks";
 
 const privateKey = getPrivateKey("user-aigerim", "example.v1");
@@ -107,6 +109,34 @@ it("erases the previous viewer's data when another viewer signs in", async () =>
   await completeSignIn(app);
 
   expect(await readAllStorage()).not.toContain("user-aigerim");
+});
+
+it("does not show the previous viewer's open support thread to the next viewer", async () => {
+  const thread = createSupportThread();
+  const app = await renderSignedInApp({
+    route: "SupportThreads",
+    prepare: (server) => server.state.supportThreads.push(thread),
+  });
+  await screen.findByText(new RegExp(thread.messages[0].text.slice(0, 20)));
+  await app.navigate("SupportThread", { threadId: thread.id });
+  await expireSessionOnServer(app);
+  app.server.state.profile = createProfile({ userId: "user-daniyar" });
+  app.server.state.supportThreads = [];
+
+  await app.navigate("SignIn");
+  await completeSignIn(app);
+  await waitFor(() => expect(app.getRoute().name).toBe("SupportThread"));
+
+  expect(screen.queryByText(thread.messages[0].text)).not.toBeOnTheScreen();
+});
+
+it("clears the selected seats on sign-out", async () => {
+  const { store } = await renderSignedInApp();
+  act(() => void store.dispatch(setSelectedSeatIds({ performanceId: "p1", seatIds: ["s1"] })));
+
+  await act(() => store.dispatch(signOut()));
+
+  expect(selectSeatIds(store.getState(), "p1")).toEqual([]);
 });
 
 it("gives a profile without a city the one chosen on the phone", async () => {

@@ -1,7 +1,7 @@
 import { signOut as endServerSession } from "@/lib/api/generated/sdk.gen";
 import type { Profile } from "@/lib/api/generated/types.gen";
 import { getProfileOptions } from "@/lib/api/generated/@tanstack/react-query.gen";
-import { resetPrivateQueries } from "@/lib/api/queryClient";
+import { isPrivateQuery, resetPrivateQueries } from "@/lib/api/queryClient";
 import { erasePrivateStorage, storageKeys, writeJson } from "@/lib/storage/storage";
 import type { AppThunk } from "./createStore";
 import { clearSession, setSession } from "./sessionSlice";
@@ -17,9 +17,7 @@ export function signIn({ token, profile }: { token: string; profile: Profile }):
     queryClient.setQueryData(getProfileOptions().queryKey, profile);
     dispatch(setSession({ token, userId: profile.userId }));
     // Some public responses, such as posts, mark the caller's own items.
-    void queryClient.invalidateQueries({
-      predicate: (query) => query.meta?.persistence !== "public",
-    });
+    void queryClient.invalidateQueries({ predicate: isPrivateQuery });
   };
 }
 

@@ -1,4 +1,4 @@
-import { QueryClient } from "@tanstack/react-query";
+import { QueryClient, type Query } from "@tanstack/react-query";
 import { getErrorKind } from "./errors";
 
 declare module "@tanstack/react-query" {
@@ -30,5 +30,14 @@ export function createQueryClient(): QueryClient {
 /** Drops the data of every query that is not marked public, and refetches those on screen. */
 export function resetPrivateQueries(queryClient: QueryClient): void {
   queryClient.getMutationCache().clear();
-  void queryClient.resetQueries({ predicate: (query) => query.meta?.persistence !== "public" });
+  void queryClient.resetQueries({ predicate: isPrivateQuery });
+  // A reset restores a query's `initialData`, which came from the previous viewer's lists.
+  for (const query of queryClient.getQueryCache().findAll({ predicate: isPrivateQuery })) {
+    if (query.state.data === undefined) continue;
+    query.setState({ data: undefined, dataUpdatedAt: 0, status: "pending" });
+  }
+}
+
+export function isPrivateQuery(query: Query): boolean {
+  return query.meta?.persistence !== "public";
 }
