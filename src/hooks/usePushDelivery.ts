@@ -8,7 +8,7 @@ import { useSession } from "./useSession";
 
 /** Registers the signed-in viewer with the `PushService` and keeps its topics current. */
 export function usePushDelivery(): void {
-  const { pushService, crashReporter } = useServices();
+  const { pushService } = useServices();
   const queryClient = useQueryClient();
   const { isSignedIn } = useSession();
   const isOnline = useIsOnline();
@@ -18,13 +18,13 @@ export function usePushDelivery(): void {
     if (!isSignedIn || !isOnline) return;
     pushService.register().catch((error) => {
       // A failed request is repeated on the next launch or reconnect.
-      if (!isAxiosError(error)) crashReporter.recordError(error);
+      if (!isAxiosError(error)) console.error(error);
     });
-  }, [isSignedIn, isOnline, pushService, crashReporter]);
+  }, [isSignedIn, isOnline, pushService]);
 
   useEffect(() => {
-    if (isSignedIn && topics) pushService.setTopics(topics).catch(crashReporter.recordError);
-  }, [isSignedIn, topics, pushService, crashReporter]);
+    if (isSignedIn && topics) pushService.setTopics(topics).catch(console.error);
+  }, [isSignedIn, topics, pushService]);
 
   // Every message reports a change on the server: a new show, a reply, a new date.
   useEffect(

@@ -8,7 +8,7 @@ import { usePushPermission } from "./usePushPermission";
 
 /** Rebuilds the phone's reminders when the tickets, the toggle, the language or permission change. */
 export function useTicketReminders(): void {
-  const { pushService, crashReporter } = useServices();
+  const { pushService } = useServices();
   const tickets = useStoredTickets();
   const { data: profile } = useProfile();
   const language = useLanguage();
@@ -18,6 +18,6 @@ export function useTicketReminders(): void {
     if (permission === undefined) return;
     // The phone's clock, not the server's, is the one that fires a reminder.
     const reminders = planReminders({ tickets, profile, language, now: Date.now() });
-    pushService.setReminders(reminders).catch(crashReporter.recordError);
-  }, [tickets, profile, language, permission, pushService, crashReporter]);
+    pushService.setReminders(reminders).catch(console.error);
+  }, [tickets, profile, language, permission, pushService]);
 }

@@ -12,6 +12,7 @@ export function createCrashlyticsReporter(): CrashReporter {
   // Loaded on demand: the native module is not linked in a build without the Google services files.
   const reporterPromise = import("@react-native-firebase/crashlytics").then(
     ({ getCrashlytics, recordError }) => {
+      // Also installs the handler of uncaught JavaScript errors.
       const crashlytics = getCrashlytics();
       return (error: Error) => recordError(crashlytics, error);
     },

@@ -19,7 +19,7 @@ import { setTickets, TICKETS_STORAGE_NAME, type TicketsState } from "./ticketsSl
 /** Loads the settings, session and query cache from disk. Never rejects and sends no request. */
 export function restoreState(): AppThunk {
   return async (dispatch, _getState, { services, queryClient }) => {
-    await migrateStorage().catch(services.crashReporter.recordError);
+    await migrateStorage().catch(console.error);
 
     const [settings, userId, token] = await Promise.all([
       readJson<SettingsState>(storageKeys.settings),
