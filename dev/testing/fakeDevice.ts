@@ -1,4 +1,5 @@
 import NetInfo, { type NetInfoState } from "@react-native-community/netinfo";
+import { getLinkingURL } from "expo-linking";
 import { AppState, Linking, type AppStateStatus } from "react-native";
 
 export type FakeDevice = {
@@ -33,7 +34,7 @@ export function installFakeDevice({
       (_type, listener) =>
         addListener(linkListeners, listener) as ReturnType<typeof Linking.addEventListener>,
     );
-  jest.spyOn(Linking, "getInitialURL").mockResolvedValue(initialUrl ?? null);
+  jest.mocked(getLinkingURL).mockReturnValue(initialUrl ?? null);
   jest.spyOn(Linking, "openURL").mockClear().mockResolvedValue(true);
 
   return {

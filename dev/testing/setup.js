@@ -20,6 +20,7 @@ jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("expo-linking", () => ({ getLinkingURL: jest.fn(() => null) }));
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageCode: "en" }],
   useLocales: jest.fn(() => [{ languageCode: "en" }]),

@@ -6,6 +6,7 @@ import {
   type NavigatorScreenParams,
 } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import { getLinkingURL } from "expo-linking";
 
 export type TabParamList = {
   Playbill: undefined;
@@ -70,6 +71,8 @@ export const navigationRef = createNavigationContainerRef<StackParamList>();
 export function createLinking(apiUrl: string): LinkingOptions<StackParamList> {
   return {
     prefixes: ["sahna://", apiUrl],
+    // The default gives up after 150 ms, which loses the link on a slow cold start.
+    getInitialURL: getLinkingURL,
     config: {
       initialRouteName: "Tabs",
       screens: { Show: "playbill/:showId", Tabs: { screens: { Playbill: "*" } } },
