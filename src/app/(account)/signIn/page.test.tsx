@@ -45,6 +45,15 @@ describe("e-mail step", () => {
     expect(screen.getByRole("button", { name: "Send code" })).toBeDisabled();
   });
 
+  it("says that the viewer is offline when the server is unreachable", async () => {
+    const app = await renderApp({ route: "SignIn" });
+    app.server.setReachable(false);
+
+    await submitEmail(app);
+
+    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  });
+
   it("lets a rate-limited viewer enter an earlier code", async () => {
     const app = await renderApp({ route: "SignIn" });
     app.server.override("POST /auth/code", rateLimitedResponse);

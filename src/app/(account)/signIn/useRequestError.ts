@@ -1,7 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCountdown } from "@/hooks/useCountdown";
-import { getErrorMessage, getErrorStatus, getRetryAfterSeconds } from "@/lib/api/errors";
+import {
+  getErrorKind,
+  getErrorMessage,
+  getErrorStatus,
+  getRetryAfterSeconds,
+} from "@/lib/api/errors";
 import { formatCountdown } from "@/lib/formatDate";
 
 const DEFAULT_WAIT_SECONDS = 60;
@@ -15,13 +20,14 @@ type RequestError = {
 };
 
 export function useRequestError(): RequestError {
-  const { t } = useTranslation("signIn");
+  const { t } = useTranslation(["signIn", "common"]);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const wait = useCountdown();
 
   function showError(error: unknown): void {
     if (getErrorStatus(error) === 429)
       wait.start(getRetryAfterSeconds(error) ?? DEFAULT_WAIT_SECONDS);
+    else if (getErrorKind(error) === "unreachable") setErrorMessage(t("common:offline"));
     else setErrorMessage(getErrorMessage(error));
   }
 
