@@ -53,6 +53,14 @@ it("takes the topic and the order from the route", async () => {
   expect(await waitForCreatedThreads(app)).toMatchObject([{ topic: "refund", orderId: "order-1" }]);
 });
 
+it("shows each order's status in the picker", async () => {
+  const app = await renderForm();
+
+  await pressButton(app, "Choose an order");
+
+  expect(await screen.findByRole("radio", { name: /Paid · / })).toBeOnTheScreen();
+});
+
 it("names each missing field", async () => {
   const app = await renderForm({ params: undefined, text: "  " });
 

@@ -5,9 +5,8 @@ import BottomSheet from "@/components/BottomSheet";
 import ListCard from "@/components/ListCard";
 import ListRow from "@/components/ListRow";
 import QueryContent from "@/components/QueryContent";
-import Skeleton from "@/components/Skeleton";
+import RowListSkeleton from "@/components/RowListSkeleton";
 import Text from "@/components/Text";
-import { radii } from "@/constants/layout";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { Order } from "@/lib/api/generated/types.gen";
 import { useLinkableOrders } from "@/lib/api/support";
@@ -25,9 +24,10 @@ export default function OrderField({ orderId, onChange }: Props): ReactElement {
   const selectedOrder = query.data?.find((order) => order.id === orderId);
   const fallbackLabel = orderId ? t("form.attachedOrder") : t("form.chooseOrder");
 
-  function describeOrder({ number, totalKzt, performance }: Order): string {
+  function describeOrder({ number, status, totalKzt, performance }: Order): string {
     const startTime = formatVenueDate(performance.startsAt, language);
-    return `${startTime} · ${formatKzt(totalKzt)}\n${t("orderNumber", { number })}`;
+    const payment = `${t(`orderStatuses.${status}`)} · ${formatKzt(totalKzt)}`;
+    return [startTime, payment, t("orderNumber", { number })].join("\n");
   }
 
   function openSheet(): void {
@@ -58,7 +58,7 @@ export default function OrderField({ orderId, onChange }: Props): ReactElement {
         title={t("form.chooseOrder")}
         onClose={() => setIsSheetVisible(false)}
       >
-        <QueryContent query={query} skeleton={<Skeleton height={160} radius={radii.lg} />}>
+        <QueryContent query={query} skeleton={<RowListSkeleton rowCount={2} />}>
           {(orders) => (
             <ListCard>
               <ListRow
