@@ -10,8 +10,6 @@ const untranspiledPackages = [
   "@reduxjs",
   "@shopify/flash-list",
   "react-error-boundary",
-  "linkify-it",
-  "uc.micro",
 ];
 
 function createProject(platform) {
