@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import PullToRefresh from "@/components/PullToRefresh";
 import { SCREEN_PADDING, spacing } from "@/constants/layout";
+import { useScrollToFocusedInput } from "./useScrollToFocusedInput";
 
 export type ScreenBodyProps = {
   children: ReactNode;
@@ -18,10 +19,13 @@ export default function ScreenBody({
   onRefresh,
   contentStyle,
 }: ScreenBodyProps): ReactElement {
+  const scrollProps = useScrollToFocusedInput();
+
   if (!isScrollable) return <View style={[styles.container, contentStyle]}>{children}</View>;
 
   return (
     <ScrollView
+      {...scrollProps}
       style={styles.container}
       contentContainerStyle={[styles.content, contentStyle]}
       keyboardShouldPersistTaps="handled"
