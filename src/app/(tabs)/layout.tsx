@@ -1,12 +1,13 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Welcome from "@/app/(catalog)/cityPicker/components/Welcome";
 import type { TabParamList } from "@/app/navigation";
 import Icon, { type IconName } from "@/components/Icon";
+import Text from "@/components/Text";
 import { fonts } from "@/constants/typography";
-import { useTheme } from "@/hooks/useTheme";
 import { useAppSelector } from "@/store/hooks";
 import AwardPage from "./award/page";
 import CabinetPage from "./cabinet/page";
@@ -26,7 +27,6 @@ const tabIcons: Record<keyof TabParamList, IconName> = {
 
 export default function Tabs(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const hasChosenCity = useAppSelector((state) => state.settings.cityId !== null);
 
@@ -42,9 +42,18 @@ export default function Tabs(): ReactElement {
         tabBarIcon: ({ focused }) => (
           <Icon name={tabIcons[route.name]} size={23} color={focused ? "link" : "textSecondary"} />
         ),
-        tabBarActiveTintColor: colors.link,
-        tabBarInactiveTintColor: colors.textSecondary,
-        tabBarLabelStyle: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 15 },
+        // The default label scales without a limit on Android and is clipped by the bar.
+        tabBarLabel: ({ focused, children }) => (
+          <Text
+            color={focused ? "link" : "textSecondary"}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            style={styles.label}
+          >
+            {children}
+          </Text>
+        ),
+        tabBarLabelPosition: "below-icon",
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
       })}
     >
@@ -55,3 +64,7 @@ export default function Tabs(): ReactElement {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 15 },
+});

@@ -34,7 +34,7 @@ export default function BottomSheet({ isVisible, title, onClose, children }: Pro
           style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
-            <Text variant="heading" role="heading" style={styles.title}>
+            <Text variant="heading" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
               {title}
             </Text>
             <IconButton

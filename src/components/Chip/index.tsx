@@ -45,7 +45,7 @@ export default function Chip({
         <Text
           variant={isCompact ? "caption" : "body"}
           color={isSelected || isCompact ? "text" : "textSecondary"}
-          style={{ fontFamily: isSelected ? fonts.bold : fonts.medium }}
+          style={[styles.label, { fontFamily: isSelected ? fonts.bold : fonts.medium }]}
         >
           {label}
         </Text>
@@ -67,5 +67,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   compact: { minHeight: 34, gap: 5, paddingHorizontal: 9 },
+  label: { flexShrink: 1 },
   dot: { width: 10, height: 10, borderRadius: radii.pill },
 });

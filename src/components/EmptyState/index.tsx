@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     marginBottom: spacing.md,
   },
-  action: { marginTop: spacing.md },
+  action: { minWidth: 160, maxWidth: "100%", marginTop: spacing.md },
 });

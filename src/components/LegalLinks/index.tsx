@@ -44,5 +44,5 @@ export default function LegalLinks({ documents = ["terms", "privacy"] }: Props):
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: spacing.xl },
-  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+  link: { maxWidth: "100%", minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
 });

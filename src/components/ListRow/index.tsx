@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode, ComponentProps } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import Badge from "@/components/Badge";
 import Icon, { type IconName } from "@/components/Icon";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { CARD_PADDING, DISABLED_OPACITY, spacing } from "@/constants/layout";
+
+/** Larger text needs the icon's width to keep long words whole. */
+const MAX_FONT_SCALE_WITH_ICON = 1.5;
 
 type Props = {
   label: string;
@@ -33,6 +36,7 @@ export default function ListRow({
   isDestructive = false,
   isDisabled = false,
 }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const isOption = isSelected !== undefined;
   const defaultAccessory = isOption
     ? isSelected && <Icon name="check" color="link" />
@@ -40,7 +44,9 @@ export default function ListRow({
 
   const content = (
     <>
-      {icon && <Icon name={icon} color={isDestructive ? "danger" : "link"} />}
+      {icon && fontScale <= MAX_FONT_SCALE_WITH_ICON && (
+        <Icon name={icon} color={isDestructive ? "danger" : "link"} />
+      )}
       <View style={styles.content}>
         <Text variant="label" color={isDestructive ? "danger" : "text"}>
           {label}
@@ -52,7 +58,7 @@ export default function ListRow({
         ) : null}
       </View>
       {value ? (
-        <Text color="textSecondary" align="right" style={styles.value}>
+        <Text color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
           {value}
         </Text>
       ) : null}

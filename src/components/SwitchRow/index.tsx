@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, Switch, View } from "react-native";
+import { Platform, StyleSheet, Switch, View } from "react-native";
 import type { IconName } from "@/components/Icon";
 import ListRow from "@/components/ListRow";
 import Touchable from "@/components/Touchable";
@@ -31,6 +31,8 @@ export default function SwitchRow({
         disabled={isDisabled}
         thumbColor={colors.onAction}
         trackColor={{ true: colors.action, false: colors.borderStrong }}
+        ios_backgroundColor={colors.borderStrong}
+        {...Platform.select({ web: { activeThumbColor: colors.onAction } })}
       />
     </View>
   );

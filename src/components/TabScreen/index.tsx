@@ -10,6 +10,9 @@ import Touchable from "@/components/Touchable";
 import { spacing } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
 
+/** The header does not scroll, so large text must leave room for the content. */
+const MAX_HEADER_FONT_SCALE = 1.4;
+
 type Props = ScreenBodyProps & {
   title: string;
   eyebrow?: string;
@@ -33,7 +36,7 @@ export default function TabScreen({
       variant="title"
       role="heading"
       numberOfLines={2}
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
       style={styles.title}
     >
       {title}
@@ -46,7 +49,12 @@ export default function TabScreen({
       <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
         <View style={styles.titles}>
           {eyebrow ? (
-            <Text variant="caption" color="textSecondary">
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {eyebrow}
             </Text>
           ) : null}

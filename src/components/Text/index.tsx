@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
 import type { ColorName } from "@/constants/colors";
 import { textVariants, type TextVariant } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
@@ -21,8 +21,16 @@ export default function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[textVariants[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        styles.text,
+        textVariants[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
       {...textProps}
     />
   );
 }
+
+// A word wider than its row breaks instead of overflowing.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });

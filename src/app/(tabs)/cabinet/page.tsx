@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import type { TabPageProps } from "@/app/navigation";
 import IconButton from "@/components/IconButton";
 import OfflineBanner from "@/components/OfflineBanner";
 import QueryContent from "@/components/QueryContent";
 import TabScreen from "@/components/TabScreen";
+import { spacing } from "@/constants/layout";
 import { useRefetchOnFocus } from "@/hooks/useRefetchOnFocus";
 import { useSession } from "@/hooks/useSession";
 import { useMyAwards } from "@/lib/api/awards";
@@ -64,16 +66,21 @@ function ViewerCabinet({ navigation }: TabPageProps<"Cabinet">): ReactElement {
       }
     >
       {query.data && <OfflineBanner query={query} />}
-      <QueryContent query={query} skeleton={<PointsCardSkeleton />}>
-        {(data) => (
-          <>
-            <PointsCard points={data.profile.points} badges={data.badges} />
-            <Prompts prompts={data.prompts} votes={data.votes} />
-            <Awards awards={data.awards} />
-          </>
-        )}
-      </QueryContent>
+      {/* The wrapper stops the skeleton from growing and pushing the menu down. */}
+      <View style={styles.summary}>
+        <QueryContent query={query} skeleton={<PointsCardSkeleton />}>
+          {(data) => (
+            <>
+              <PointsCard points={data.profile.points} badges={data.badges} />
+              <Prompts prompts={data.prompts} votes={data.votes} />
+              <Awards awards={data.awards} />
+            </>
+          )}
+        </QueryContent>
+      </View>
       <CabinetMenu voteCount={query.data?.votes.length ?? 0} />
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({ summary: { gap: spacing.md } });

@@ -24,11 +24,11 @@ export default function VoteRow({ vote, show, city }: Props): ReactElement {
       <Card style={styles.card}>
         <Poster url={show.posterThumbnailUrl} size={72} />
         <View style={styles.details}>
-          <Text variant="showTitle" style={styles.title}>
+          <Text variant="showTitle" numberOfLines={3} style={styles.title}>
             {show.title}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {city ? `${city.name} · ${date}` : date}
+            {city ? `${city.name}\n${date}` : date}
           </Text>
           <VoteLevelBadge vote={vote} />
         </View>

@@ -15,17 +15,20 @@ export default function WishListHeader({ cityName, onChangeCity }: Props): React
         {t("wishList.title", { city: cityName })}
       </Text>
       <Text color="textSecondary">{t("wishList.intro")}</Text>
-      <Chip
-        label={cityName}
-        accessibilityLabel={`${cityName}, ${t("wishList.changeCity")}`}
-        trailingIcon="chevron-down"
-        isSelected
-        onPress={onChangeCity}
-      />
+      <View style={styles.city}>
+        <Chip
+          label={cityName}
+          accessibilityLabel={`${cityName}, ${t("wishList.changeCity")}`}
+          trailingIcon="chevron-down"
+          isSelected
+          onPress={onChangeCity}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: "flex-start", gap: 6, paddingHorizontal: spacing.xs },
+  header: { gap: 6, paddingHorizontal: spacing.xs },
+  city: { alignSelf: "flex-start", maxWidth: "100%" },
 });

@@ -43,7 +43,7 @@ export default function WishRow({
       >
         <Poster url={show.posterThumbnailUrl} size={56} />
         <View style={styles.details}>
-          <Text variant="showTitle" style={styles.title}>
+          <Text variant="showTitle" numberOfLines={3} style={styles.title}>
             {show.title}
           </Text>
           <Text variant="caption" color="textSecondary">

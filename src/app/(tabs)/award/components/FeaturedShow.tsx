@@ -10,11 +10,8 @@ import { CARD_PADDING, radii, spacing } from "@/constants/layout";
 import type { Show } from "@/lib/api/generated/types.gen";
 
 /** Dark enough behind the caption for a contrast of 4.5:1 on a white poster. */
-const SCRIM_COLORS = [
-  "rgba(14, 17, 24, 0)",
-  "rgba(14, 17, 24, 0.74)",
-  "rgba(14, 17, 24, 0.9)",
-] as const;
+const SCRIM_COLOR = "rgba(14, 17, 24, 0.76)";
+const FADE_COLORS = ["rgba(14, 17, 24, 0)", SCRIM_COLOR] as const;
 
 type Props = {
   label: string;
@@ -33,17 +30,18 @@ export default function FeaturedShow({ label, title, show }: Props): ReactElemen
       style={styles.card}
     >
       <Poster url={show?.posterUrl} style={styles.poster} />
-      <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.45, 1]} style={styles.caption}>
+      <LinearGradient colors={FADE_COLORS} style={styles.fade} />
+      <View style={styles.caption}>
         <View style={styles.labelRow}>
           <Icon name="award" size={15} color="brandLight" />
           <Text variant="captionStrong" color="brandLight" style={styles.label}>
             {label}
           </Text>
         </View>
-        <Text variant="showTitleLarge" color="onOverlay">
+        <Text variant="showTitleLarge" color="onOverlay" numberOfLines={3}>
           {title}
         </Text>
-      </LinearGradient>
+      </View>
     </Touchable>
   );
 }
@@ -51,7 +49,12 @@ export default function FeaturedShow({ label, title, show }: Props): ReactElemen
 const styles = StyleSheet.create({
   card: { minHeight: 184, justifyContent: "flex-end", borderRadius: radii.lg, overflow: "hidden" },
   poster: { position: "absolute", inset: 0, height: "100%", aspectRatio: undefined },
-  caption: { padding: CARD_PADDING, paddingTop: 56, paddingBottom: spacing.md },
+  fade: { height: 64 },
+  caption: {
+    paddingHorizontal: CARD_PADDING,
+    paddingBottom: spacing.md,
+    backgroundColor: SCRIM_COLOR,
+  },
   labelRow: { flexDirection: "row", alignItems: "center", gap: 6 },
   label: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import BottomSheet from "@/components/BottomSheet";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
@@ -15,11 +15,15 @@ import type { BadgeProgress } from "@/lib/api/generated/types.gen";
 import { formatNumber } from "@/lib/formatNumber";
 import { badgeIcons } from "../badgeIcons";
 
+/** At the default text size; with larger text the badges wrap onto a second row. */
+const MIN_BADGE_WIDTH = 80;
+
 type Props = { points: number; badges: BadgeProgress[] };
 
 export default function PointsCard({ points, badges }: Props): ReactElement {
   const { t } = useTranslation("cabinet");
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function describeProgress({ id, progress, goal, isEarned }: BadgeProgress): string {
@@ -48,7 +52,7 @@ export default function PointsCard({ points, badges }: Props): ReactElement {
             key={badge.id}
             aria-label={`${t(`badges.${badge.id}.title`)}, ${describeProgress(badge)}`}
             onPress={() => setIsSheetVisible(true)}
-            style={styles.badge}
+            style={[styles.badge, { flexBasis: MIN_BADGE_WIDTH * Math.min(fontScale, 2) }]}
           >
             <Medallion icon={badgeIcons[badge.id]} size={54} isMuted={!badge.isEarned} />
             <Text variant="captionStrong" align="center" style={styles.badgeTitle}>
@@ -86,8 +90,13 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", marginRight: -CARD_PADDING },
   total: { flex: 1, lineHeight: 42 },
   points: { fontSize: 34, lineHeight: 42 },
-  badges: { flexDirection: "row", marginHorizontal: -spacing.md },
-  badge: { flex: 1, alignItems: "center" },
+  badges: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: spacing.md,
+    marginHorizontal: -spacing.md,
+  },
+  badge: { flexGrow: 1, alignItems: "center" },
   badgeTitle: { marginTop: 6 },
   rule: {
     flexDirection: "row",
