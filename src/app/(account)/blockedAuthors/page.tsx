@@ -3,11 +3,10 @@ import { useTranslation } from "react-i18next";
 import EmptyState from "@/components/EmptyState";
 import OfflineBanner from "@/components/OfflineBanner";
 import QueryContent from "@/components/QueryContent";
+import RowListSkeleton from "@/components/RowListSkeleton";
 import Screen from "@/components/Screen";
 import SignedOutState from "@/components/SignedOutState";
-import Skeleton from "@/components/Skeleton";
 import Text from "@/components/Text";
-import { radii } from "@/constants/layout";
 import { useSession } from "@/hooks/useSession";
 import { useAuthorBlocks } from "@/lib/api/posts";
 import BlockCard from "./components/BlockCard";
@@ -28,7 +27,7 @@ export default function BlockedAuthorsPage(): ReactElement {
   return (
     <Screen onRefresh={query.refetch}>
       {query.data && <OfflineBanner query={query} />}
-      <QueryContent query={query} skeleton={<Skeleton height={160} radius={radii.lg} />}>
+      <QueryContent query={query} skeleton={<RowListSkeleton rowCount={2} />}>
         {(blocks) =>
           blocks.length === 0 ? (
             <EmptyState

@@ -5,12 +5,11 @@ import Button from "@/components/Button";
 import ConfirmModal from "@/components/ConfirmModal";
 import OfflineBanner from "@/components/OfflineBanner";
 import QueryContent from "@/components/QueryContent";
+import RowListSkeleton from "@/components/RowListSkeleton";
 import Screen from "@/components/Screen";
 import SignedOutState from "@/components/SignedOutState";
-import Skeleton from "@/components/Skeleton";
 import StickyAction from "@/components/StickyAction";
 import Text from "@/components/Text";
-import { radii } from "@/constants/layout";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useSession } from "@/hooks/useSession";
 import { useToast } from "@/hooks/useToast";
@@ -76,7 +75,7 @@ export default function DeleteAccountPage({
   return (
     <Screen footer={footer}>
       {preview.data && <OfflineBanner />}
-      <QueryContent query={preview} skeleton={<Skeleton height={240} radius={radii.lg} />}>
+      <QueryContent query={preview} skeleton={<RowListSkeleton rowCount={3} />}>
         {(orders) => (
           <>
             <Consequences />

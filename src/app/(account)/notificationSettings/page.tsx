@@ -4,11 +4,11 @@ import { StyleSheet } from "react-native";
 import NotificationPermissionPrompt from "@/components/NotificationPermissionPrompt";
 import OfflineBanner from "@/components/OfflineBanner";
 import QueryContent from "@/components/QueryContent";
+import RowListSkeleton from "@/components/RowListSkeleton";
 import Screen from "@/components/Screen";
 import SignedOutState from "@/components/SignedOutState";
-import Skeleton from "@/components/Skeleton";
 import Text from "@/components/Text";
-import { CARD_PADDING, radii } from "@/constants/layout";
+import { CARD_PADDING } from "@/constants/layout";
 import { useSession } from "@/hooks/useSession";
 import { useProfile } from "@/lib/api/profile";
 import PermissionDeniedHint from "./components/PermissionDeniedHint";
@@ -37,7 +37,7 @@ export default function NotificationSettingsPage(): ReactElement {
       {query.data && <OfflineBanner query={query} />}
       <PermissionDeniedHint />
       <NotificationPermissionPrompt />
-      <QueryContent query={query} skeleton={<Skeleton height={310} radius={radii.lg} />}>
+      <QueryContent query={query} skeleton={<RowListSkeleton rowCount={5} />}>
         {(profile) => (
           <>
             <TopicList profile={profile} />

@@ -5,10 +5,9 @@ import EmptyState from "@/components/EmptyState";
 import IconButton from "@/components/IconButton";
 import OfflineBanner from "@/components/OfflineBanner";
 import QueryContent from "@/components/QueryContent";
+import RowListSkeleton from "@/components/RowListSkeleton";
 import Screen from "@/components/Screen";
 import SignedOutState from "@/components/SignedOutState";
-import Skeleton from "@/components/Skeleton";
-import { radii } from "@/constants/layout";
 import { useSession } from "@/hooks/useSession";
 import { useInbox } from "@/lib/api/notifications";
 import InboxList from "./components/InboxList";
@@ -52,11 +51,10 @@ export default function NotificationsPage({
     );
   }
 
-  const skeleton = [0, 1, 2, 3].map((key) => <Skeleton key={key} height={96} radius={radii.lg} />);
   return (
     <Screen onRefresh={query.refetch}>
       {query.data && <OfflineBanner query={query} />}
-      <QueryContent query={query} skeleton={skeleton}>
+      <QueryContent query={query} skeleton={<RowListSkeleton rowCount={5} />}>
         {() => (
           <EmptyState icon="bell" title={t("inbox.emptyTitle")} message={t("inbox.emptyMessage")} />
         )}

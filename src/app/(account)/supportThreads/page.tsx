@@ -6,11 +6,10 @@ import EmptyState from "@/components/EmptyState";
 import ListCard from "@/components/ListCard";
 import OfflineBanner from "@/components/OfflineBanner";
 import QueryContent from "@/components/QueryContent";
+import RowListSkeleton from "@/components/RowListSkeleton";
 import Screen from "@/components/Screen";
 import SignedOutState from "@/components/SignedOutState";
-import Skeleton from "@/components/Skeleton";
 import StickyAction from "@/components/StickyAction";
-import { radii } from "@/constants/layout";
 import { useRefetchOnFocus } from "@/hooks/useRefetchOnFocus";
 import { useSession } from "@/hooks/useSession";
 import { useSupportThreads } from "@/lib/api/support";
@@ -49,7 +48,7 @@ export default function SupportThreadsPage({
   return (
     <Screen onRefresh={query.refetch} footer={footer}>
       {query.data && <OfflineBanner query={query} />}
-      <QueryContent query={query} skeleton={<Skeleton height={240} radius={radii.lg} />}>
+      <QueryContent query={query} skeleton={<RowListSkeleton rowCount={3} />}>
         {(threads) =>
           threads.length === 0 ? (
             <EmptyState icon="life-buoy" title={t("emptyTitle")} message={t("emptyMessage")} />
