@@ -25,6 +25,10 @@ describeAppVariants(() => {
     await capture("settings-language");
     await closeSheet();
 
+    await page.getByRole("button", { name: t("settings:export.label") }).tap();
+    await capture("settings-export");
+    await closeSheet();
+
     await page.getByText(/^Sahna \d/).scrollIntoViewIfNeeded();
     await capture("settings-end");
 
@@ -70,16 +74,19 @@ describeAppVariants(() => {
     await openScreen("Notifications");
     await expect(page.getByText(t("notifications:inbox.emptyTitle"))).toBeVisible();
     await capture("inbox-empty");
+
+    await openScreen("SupportThreads");
+    await expect(page.getByText(t("support:emptyTitle"))).toBeVisible();
+    await capture("support-threads-empty");
   });
 
-  test("a guest", async ({ page, t, openApp, openScreen, capture }) => {
-    await openApp({ city: "almaty" });
+  test("an expired session", async ({ page, t, signInViewer, openApp, openScreen, capture }) => {
+    await openApp({ city: "almaty", viewer: { ...(await signInViewer()), token: "expired" } });
     await openScreen("Settings");
-    await expect(page.getByText(t("settings:account.guest"))).toBeVisible();
-    await capture("settings-guest");
+    await expect(page.getByText(t("settings:account.expired"))).toBeVisible();
+    await capture("settings-expired");
 
-    await openScreen("NotificationSettings");
-    await expect(page.getByText(t("notifications:settings.signedOutTitle"))).toBeVisible();
-    await capture("notification-settings-guest");
+    await page.getByRole("button", { name: t("settings:signOut.label"), exact: true }).tap();
+    await capture("settings-sign-out");
   });
 });

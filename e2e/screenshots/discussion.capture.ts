@@ -22,6 +22,12 @@ describeAppVariants(() => {
     await sendButton.tap();
     await expect(page.getByRole("alert")).toBeVisible();
     await capture("discussion-link");
+
+    await input.fill("Керемет! ".repeat(60));
+    await capture("discussion-too-long");
+
+    await page.getByRole("button", { name: t("discussion:deletion.open") }).tap();
+    await capture("discussion-delete");
   });
 
   test("blocking", async ({ page, t, signInViewer, openApp, openScreen, capture }) => {

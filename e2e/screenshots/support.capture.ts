@@ -19,7 +19,14 @@ describeAppVariants(() => {
     await capture("support-orders");
 
     await page.getByRole("radio").nth(1).tap();
+    await page.getByRole("button", { name: t("common:draft.send") }).tap();
+    await expect(page.getByText(t("support:form.messageRequired"))).toBeVisible();
     await capture("support-new");
+
+    await page.getByRole("textbox", { name: t("support:form.message") }).fill("Сәлеметсіз бе!");
+    await page.evaluate(() => window.sahnaNavigation.goBack());
+    await expect(page.getByText(t("common:draft.discardTitle"))).toBeVisible();
+    await capture("support-discard");
   });
 });
 

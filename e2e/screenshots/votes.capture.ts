@@ -70,11 +70,4 @@ describeAppVariants(() => {
     await page.getByText(award.showTitle, { exact: true }).scrollIntoViewIfNeeded();
     await capture("cabinet-award");
   });
-
-  test("guest cabinet", async ({ page, t, openApp, capture }) => {
-    await openApp({ city: "almaty" });
-    await page.getByRole("tab", { name: t("screens.Cabinet") }).tap();
-    await expect(page.getByText(t("cabinet:guest.title"))).toBeVisible();
-    await capture("cabinet-guest");
-  });
 });
