@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+import HeaderTitle from "@/components/HeaderTitle";
 import { fonts } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 import BlockedAuthorsPage from "./(account)/blockedAuthors/page";
@@ -31,6 +33,8 @@ const Stack = createNativeStackNavigator<StackParamList>();
 
 // Android mounts a centred title as a view even when the header is hidden.
 const noHeader = { headerShown: false, headerTitle: () => null };
+// iOS 26 swipes back from anywhere, which would take over a swipe on the map, a card form or a ticket.
+const edgeSwipeOnly = { fullScreenGestureEnabled: false };
 
 /** A page adjusts its own header with `navigation.setOptions`. */
 export default function Routes(): ReactElement {
@@ -41,6 +45,9 @@ export default function Routes(): ReactElement {
     <Stack.Navigator
       screenOptions={({ route }) => ({
         title: t(`screens.${route.name === "Tabs" ? "Playbill" : route.name}`),
+        // iOS draws its own title, which ignores the text size setting.
+        headerTitle:
+          Platform.OS === "ios" ? undefined : ({ children }) => <HeaderTitle title={children} />,
         headerTitleAlign: "center",
         headerTitleStyle: { fontFamily: fonts.bold, fontSize: 17 },
         headerStyle: { backgroundColor: colors.background },
@@ -60,11 +67,11 @@ export default function Routes(): ReactElement {
       />
       <Stack.Screen name="Discussion" component={DiscussionPage} />
       <Stack.Screen name="WishList" component={WishListPage} />
-      <Stack.Screen name="SeatMap" component={SeatMapPage} />
+      <Stack.Screen name="SeatMap" component={SeatMapPage} options={edgeSwipeOnly} />
       <Stack.Screen name="Checkout" component={CheckoutPage} />
-      <Stack.Screen name="Payment" component={PaymentPage} />
+      <Stack.Screen name="Payment" component={PaymentPage} options={edgeSwipeOnly} />
       <Stack.Screen name="PaymentResult" component={PaymentResultPage} />
-      <Stack.Screen name="TicketDetail" component={TicketDetailPage} />
+      <Stack.Screen name="TicketDetail" component={TicketDetailPage} options={edgeSwipeOnly} />
       <Stack.Screen name="SignIn" component={SignInPage} />
       <Stack.Screen name="PointsHistory" component={PointsHistoryPage} />
       <Stack.Screen name="MyVotes" component={MyVotesPage} />

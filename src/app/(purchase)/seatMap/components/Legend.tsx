@@ -3,15 +3,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Text from "@/components/Text";
 import { radii, spacing } from "@/constants/layout";
-import { useTheme } from "@/hooks/useTheme";
 import { useSeatColors } from "../useSeatColors";
 
 export default function Legend(): ReactElement {
   const { t } = useTranslation("seatMap");
-  const { colors } = useTheme();
   const seatColors = useSeatColors();
   const swatches = [
-    { status: "free", style: [styles.seat, { backgroundColor: colors.link }] },
+    { status: "free", style: [styles.seat, { backgroundColor: seatColors.prices[0] }] },
     {
       status: "held",
       style: [

@@ -2,9 +2,9 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useLayoutEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import EmptyState from "@/components/EmptyState";
+import HeaderTitle from "@/components/HeaderTitle";
 import type { IconName } from "@/components/Icon";
 import OfflineBanner from "@/components/OfflineBanner";
-import QueryContent from "@/components/QueryContent";
 import Screen from "@/components/Screen";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useNow } from "@/hooks/useNow";
@@ -12,10 +12,10 @@ import { useShow } from "@/lib/api/catalog";
 import { combineQueries } from "@/lib/api/combineQueries";
 import type { Performance } from "@/lib/api/generated/types.gen";
 import { useHall, useSeatStates } from "@/lib/api/seats";
+import { capitalize } from "@/lib/capitalize";
 import { formatVenueDate } from "@/lib/formatDate";
 import { getSalesState, type SalesState } from "@/lib/performances";
-import HeaderTitle from "./HeaderTitle";
-import SeatMapSkeleton from "./SeatMapSkeleton";
+import SeatMapQueryContent from "./SeatMapQueryContent";
 import SeatPicker from "./SeatPicker";
 
 const SALES_STATE_INTERVAL_MS = 5000;
@@ -39,7 +39,7 @@ export default function PerformanceSale({ performance }: Props): ReactElement {
   const hasStarted = performance.status !== "cancelled" && now >= Date.parse(performance.startsAt);
   const salesState = hasStarted ? "closed" : getSalesState(performance, now);
   const title = useShow(performance.showId).data?.title;
-  const subtitle = `${formatVenueDate(performance.startsAt, language)} · ${performance.hallName}`;
+  const subtitle = `${capitalize(formatVenueDate(performance.startsAt, language))} · ${performance.hallName}`;
   const hall = useHall(performance.hallId);
   const seatStates = useSeatStates(performance.id, isFocused && salesState === "onSale");
 
@@ -69,7 +69,7 @@ export default function PerformanceSale({ performance }: Props): ReactElement {
   }
 
   return (
-    <QueryContent query={combineQueries({ hall, seatStates })} skeleton={<SeatMapSkeleton />}>
+    <SeatMapQueryContent query={combineQueries({ hall, seatStates })}>
       {(data) => (
         <SeatPicker
           {...data}
@@ -77,6 +77,6 @@ export default function PerformanceSale({ performance }: Props): ReactElement {
           banner={<OfflineBanner query={seatStates} />}
         />
       )}
-    </QueryContent>
+    </SeatMapQueryContent>
   );
 }

@@ -2,12 +2,13 @@ import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import Text from "@/components/Text";
 
-/** The back and list buttons, with their margins. */
+/** The left and right buttons, with their margins. */
 const HEADER_BUTTONS_WIDTH = 128;
 const MAX_FONT_SCALE = 1.15;
 
-type Props = { title: string; subtitle: string };
+type Props = { title: string; subtitle?: string };
 
+/** A stack header's title that stays clear of its buttons, also with large text. */
 export default function HeaderTitle({ title, subtitle }: Props): ReactElement {
   const { width } = useWindowDimensions();
   const textProps = {
@@ -21,9 +22,11 @@ export default function HeaderTitle({ title, subtitle }: Props): ReactElement {
       <Text variant="button" {...textProps}>
         {title}
       </Text>
-      <Text variant="caption" color="textSecondary" {...textProps}>
-        {subtitle}
-      </Text>
+      {subtitle ? (
+        <Text variant="caption" color="textSecondary" {...textProps}>
+          {subtitle}
+        </Text>
+      ) : null}
     </View>
   );
 }
