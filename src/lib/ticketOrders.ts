@@ -1,6 +1,8 @@
 import type { OrderPerformance, Ticket } from "./api/generated/types.gen";
 
 const MINUTE_MS = 60_000;
+// Hermes creates a native collator for every `localeCompare` call.
+const seatCollator = new Intl.Collator("en", { numeric: true });
 
 /** An order's tickets, with the fields that they share. */
 export type TicketOrder = Ticket["order"] & {
@@ -24,7 +26,7 @@ export type RefundAvailability = "allowed" | "deadlinePassed" | "ticketUsed" | "
 
 function compareSeats(left: Ticket, right: Ticket): number {
   const getSeatKey = ({ section, row, label }: Ticket): string => `${section} ${row} ${label}`;
-  return getSeatKey(left).localeCompare(getSeatKey(right), undefined, { numeric: true });
+  return seatCollator.compare(getSeatKey(left), getSeatKey(right));
 }
 
 /** Each order's tickets are sorted by seat. */

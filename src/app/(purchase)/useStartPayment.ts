@@ -21,6 +21,8 @@ export function useStartPayment(): PaymentStart {
   function startPayment(holdId: string): void {
     createOrder(holdId, {
       onSuccess(order) {
+        // A link or a notification opened another screen meanwhile, which must not be replaced.
+        if (!navigation.isFocused()) return;
         dispatch(recordPaymentStart({ holdId, order }));
         // The result replaces this screen under the payment page, so however that page is left,
         // the poll starts and Pay cannot be reached again.

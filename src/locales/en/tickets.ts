@@ -60,6 +60,7 @@ export default {
     deadlinePassed: "Refunds close 72 hours before the start.",
     ticketUsed: "An order with a used ticket can't be refunded here.",
     contactSupport: "Contact support",
+    writeToSupport: "Write to us",
     confirmTitle: "Refund this order?",
     confirmMessage:
       "Every ticket below stops working at once, and the money goes back to the card you paid with.",

@@ -1,7 +1,8 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createPerformance } from "@dev/apiServer/fixtures/catalog";
 import { getVenueTimeInHours } from "@dev/apiServer/fixtures/dates";
 import { createErrorResponse } from "@dev/apiServer/route";
+import { completeSignIn } from "@dev/testing/completeSignIn";
 import { pressPay, renderCheckout, resumeAfter } from "@dev/testing/purchaseSteps";
 
 function renderCheckoutStartingAt(startsAt) {
@@ -74,6 +75,55 @@ it("offers a retry while the provider is down", async () => {
   await app.user.press(screen.getByRole("button", { name: "Try again" }));
 
   expect(await screen.findByText("Total")).toBeOnTheScreen();
+});
+
+it("opens one payment page after a double tap on Pay", async () => {
+  const app = await renderCheckout();
+  await screen.findByText("Total");
+  const payButton = screen.getByRole("button", { name: /^Pay/ });
+
+  await act(async () => {
+    fireEvent.press(payButton);
+    fireEvent.press(payButton);
+  });
+
+  await screen.findByTestId("payment-view");
+  await app.goBack();
+  await app.goBack();
+  expect(app.getRoute().name).toBe("SeatMap");
+});
+
+it("pays for the same hold after the session expired and the viewer signed in again", async () => {
+  const app = await renderCheckout();
+  await screen.findByText("Total");
+  const restoreRoute = app.server.override(
+    "POST /orders",
+    createErrorResponse(401, "unauthorized", "Sign in to continue."),
+  );
+  await pressPay(app);
+  await screen.findByText("Sign in to continue.");
+  restoreRoute();
+
+  await pressPay(app);
+  await completeSignIn(app);
+
+  expect(await screen.findByTestId("payment-view")).toBeOnTheScreen();
+  expect(app.server.state.purchases.orders).toHaveLength(1);
+});
+
+it("does not open the payment page over a screen that opened after Pay", async () => {
+  const app = await renderCheckout();
+  await screen.findByText("Total");
+  let sendResponse;
+  const response = new Promise((resolve) => (sendResponse = resolve));
+  app.server.override("POST /orders", () => response);
+  await pressPay(app);
+
+  await app.navigate("WishList");
+  sendResponse({ body: app.server.state.purchases.orders[0] });
+
+  await waitFor(() => expect(app.queryClient.isMutating()).toBe(0));
+  expect(app.getRoute().name).toBe("WishList");
 });
 
 it("disables Pay while offline", async () => {

@@ -9,14 +9,13 @@ import OfflineBanner from "@/components/OfflineBanner";
 import QueryContent from "@/components/QueryContent";
 import Screen from "@/components/Screen";
 import SignedOutState from "@/components/SignedOutState";
-import Skeleton from "@/components/Skeleton";
-import { radii } from "@/constants/layout";
 import { useRefetchOnFocus } from "@/hooks/useRefetchOnFocus";
 import { useSession } from "@/hooks/useSession";
 import { useTheme } from "@/hooks/useTheme";
 import { useRefundPolling, useTickets } from "@/lib/api/tickets";
 import { groupTicketsByOrder } from "@/lib/ticketOrders";
 import OrderTickets from "./components/OrderTickets";
+import TicketSkeleton from "./components/TicketSkeleton";
 
 export default function TicketDetailPage({
   route,
@@ -58,10 +57,7 @@ export default function TicketDetailPage({
       );
     }
     return (
-      <QueryContent
-        query={{ ...query, data: order }}
-        skeleton={<Skeleton height={480} radius={radii.lg} />}
-      >
+      <QueryContent query={{ ...query, data: order }} skeleton={<TicketSkeleton />}>
         {(data) => <OrderTickets key={data.id} order={data} initialTicketId={ticketId} />}
       </QueryContent>
     );

@@ -20,6 +20,7 @@ import { useStartPayment } from "../../useStartPayment";
 import type { PaymentOutcome } from "../paymentOutcome";
 import OrderNumber from "./OrderNumber";
 import OutcomeHeader from "./OutcomeHeader";
+import PendingActions from "./PendingActions";
 
 type Props = {
   orderId: string;
@@ -47,29 +48,17 @@ export default function UnpaidResult({
   const isPending = outcome === "checking" || outcome === "unconfirmed";
   useReleaseHoldOnLeave(hold?.id);
 
-  function reopenPaymentPage(): void {
-    onRestartPoll();
-    navigation.navigate("Payment", { orderId });
-  }
-
   function renderActions(): ReactElement | undefined {
     if (isPending) {
       const canReopenPage = secondsLeft > 0 && order?.status === "pending";
       if (outcome === "checking" && !canReopenPage) return undefined;
       return (
-        <StickyAction>
-          {outcome === "unconfirmed" && (
-            <Button label={t("checkAgain")} isDisabled={!isOnline} onPress={onRestartPoll} />
-          )}
-          {canReopenPage && (
-            <Button
-              variant="secondary"
-              label={t("reopenPage")}
-              isDisabled={!isOnline}
-              onPress={reopenPaymentPage}
-            />
-          )}
-        </StickyAction>
+        <PendingActions
+          orderId={orderId}
+          hasPollTimedOut={outcome === "unconfirmed"}
+          canReopenPage={canReopenPage}
+          onRestartPoll={onRestartPoll}
+        />
       );
     }
     return (

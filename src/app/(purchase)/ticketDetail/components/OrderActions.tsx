@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Banner from "@/components/Banner";
 import Button from "@/components/Button";
+import Text from "@/components/Text";
 import { spacing } from "@/constants/layout";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useRequireSignIn } from "@/hooks/useRequireSignIn";
@@ -25,6 +25,7 @@ export default function OrderActions({ order, canAddToCalendar }: Props): ReactE
   const availability = useRefundAvailability(order);
   const [isConfirmingRefund, setIsConfirmingRefund] = useState(false);
   const { performance } = order;
+  const needsSupport = availability === "deadlinePassed" || availability === "ticketUsed";
 
   function addToCalendar(): void {
     const seatLines = order.tickets.map(({ section, row, label }) =>
@@ -63,22 +64,25 @@ export default function OrderActions({ order, canAddToCalendar }: Props): ReactE
           <Button
             variant={performance.status === "cancelled" ? "primary" : "secondary"}
             size="compact"
-            label={t("refund.request")}
+            label={t(needsSupport ? "refund.contactSupport" : "refund.request")}
             isDisabled={availability !== "allowed" || !isOnline}
             onPress={() => requireSignIn(() => setIsConfirmingRefund(true))}
             style={styles.button}
           />
         )}
       </View>
-      {(availability === "deadlinePassed" || availability === "ticketUsed") && (
-        <Banner
-          message={t(`refund.${availability}`)}
-          action={{ label: t("refund.contactSupport"), onPress: contactSupport }}
-        />
+      {needsSupport && (
+        <View>
+          <Text variant="caption" color="textSecondary" align="center">
+            {t(`refund.${availability}`)}
+          </Text>
+          <Button variant="link" label={t("refund.writeToSupport")} onPress={contactSupport} />
+        </View>
       )}
       <RefundConfirmation
         order={order}
-        isVisible={isConfirmingRefund}
+        // A request whose response was lost shows as accepted after the next download.
+        isVisible={isConfirmingRefund && availability !== "notApplicable"}
         onClose={() => setIsConfirmingRefund(false)}
       />
     </>
@@ -87,5 +91,5 @@ export default function OrderActions({ order, canAddToCalendar }: Props): ReactE
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  button: { flexGrow: 1, flexBasis: 160 },
+  button: { flexGrow: 1, minWidth: "45%" },
 });

@@ -20,7 +20,7 @@ export default function OrderFacts({ order }: Props): ReactElement {
   return (
     <Card>
       <IconRow icon="map-pin" text={`${venueName}\n${hallName} · ${venueAddress}`} />
-      <IconRow icon="file-text" text={`${t("orderNumber", { number: order.number })} · ${total}`} />
+      <IconRow icon="file-text" text={`${t("orderNumber", { number: order.number })}\n${total}`} />
       {refundAvailability === "allowed" && (
         <IconRow
           icon="rotate-ccw"

@@ -1,14 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import ConfirmModal from "@/components/ConfirmModal";
-import Divider from "@/components/Divider";
 import Text from "@/components/Text";
-import { spacing } from "@/constants/layout";
 import { getErrorMessage } from "@/lib/api/errors";
 import { useRequestRefund } from "@/lib/api/tickets";
 import { formatKzt } from "@/lib/formatNumber";
 import type { TicketOrder } from "@/lib/ticketOrders";
+import SeatPrices from "../../components/SeatPrices";
 
 type Props = { order: TicketOrder; isVisible: boolean; onClose: () => void };
 
@@ -36,26 +34,7 @@ export default function RefundConfirmation({ order, isVisible, onClose }: Props)
       onCancel={cancelRefund}
     >
       <Text variant="showTitle">{order.performance.showTitle}</Text>
-      {order.tickets.map(({ id, section, row, label, priceKzt }) => (
-        <View key={id} style={styles.row}>
-          <Text style={styles.label}>{t("seatLine", { section, row, label })}</Text>
-          <Text variant="bodyStrong">{formatKzt(priceKzt)}</Text>
-        </View>
-      ))}
-      <Divider />
-      <View style={styles.row}>
-        <Text variant="section" style={styles.label}>
-          {t("refund.total")}
-        </Text>
-        <Text variant="price" color="price">
-          {amount}
-        </Text>
-      </View>
+      <SeatPrices seats={order.tickets} totalLabel={t("refund.total")} totalKzt={order.totalKzt} />
     </ConfirmModal>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  label: { flex: 1 },
-});

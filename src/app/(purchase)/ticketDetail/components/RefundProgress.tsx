@@ -38,6 +38,7 @@ export default function RefundProgress({ isComplete }: Props): ReactElement {
             variant={step === currentStep ? "captionStrong" : "caption"}
             color={step === currentStep ? "text" : "textSecondary"}
             align="center"
+            maxFontSizeMultiplier={1.4}
           >
             {t(`refund.steps.${step}`)}
           </Text>

@@ -31,7 +31,7 @@ export default function TicketCard({ ticket, state }: Props): ReactElement {
         <View style={styles.show}>
           <Poster url={performance.posterThumbnailUrl} size={64} />
           <View style={styles.titles}>
-            <Text variant="showTitle" role="heading">
+            <Text variant="showTitle" role="heading" numberOfLines={3}>
               {performance.showTitle}
             </Text>
             <PerformanceTime performance={performance} />
@@ -49,6 +49,7 @@ export default function TicketCard({ ticket, state }: Props): ReactElement {
               <Text
                 variant="title"
                 color={isAdmissible ? "text" : "textSecondary"}
+                maxFontSizeMultiplier={1.5}
                 style={styles.value}
               >
                 {value}
@@ -71,7 +72,7 @@ export default function TicketCard({ ticket, state }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   details: { gap: spacing.md, padding: CARD_PADDING, paddingBottom: spacing.xs },
-  show: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  show: { flexDirection: "row", gap: spacing.md },
   titles: { flex: 1 },
   seat: {
     flexDirection: "row",

@@ -7,7 +7,7 @@ import Text from "@/components/Text";
 import { CARD_PADDING, radii, spacing } from "@/constants/layout";
 import type { Ticket } from "@/lib/api/generated/types.gen";
 
-const QR_CODE_SIZE = 220;
+export const QR_CODE_SIZE = 220;
 /** Four of the 25 modules that a payload needs. */
 const QUIET_ZONE = 36;
 

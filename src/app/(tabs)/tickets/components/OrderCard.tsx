@@ -33,9 +33,11 @@ export default function OrderCard({
         <View style={styles.row}>
           <Poster url={performance.posterThumbnailUrl} size={72} style={isPast && styles.faded} />
           <View style={styles.details}>
-            <Text variant="showTitle">{performance.showTitle}</Text>
+            <Text variant="showTitle" numberOfLines={3}>
+              {performance.showTitle}
+            </Text>
             <PerformanceTime performance={performance} />
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
               {`${performance.venueName}, ${performance.cityName}`}
             </Text>
           </View>
