@@ -45,17 +45,7 @@ export function formatVenueDate(
   language: Language,
   style: DateStyle = "full",
 ): string {
-  return formatInOffset(isoDateTime, getUtcOffset(isoDateTime), language, style);
-}
-
-/** Formats an instant derived from a venue time, such as a refund deadline, in `utcOffset`. */
-export function formatInOffset(
-  instant: string | number | Date,
-  utcOffset: string,
-  language: Language,
-  style: DateStyle = "full",
-): string {
-  return formatLocalDate(toZonedTime(instant, utcOffset), language, style);
+  return formatLocalDate(toZonedTime(isoDateTime, getUtcOffset(isoDateTime)), language, style);
 }
 
 /** Formats in the phone's time zone, for events with no venue, such as posts. */

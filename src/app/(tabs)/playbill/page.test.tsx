@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
-import { RefreshControl } from "react-native";
+import { BackHandler, RefreshControl } from "react-native";
 import { createPerformance, createShow } from "@dev/apiServer/fixtures/catalog";
 import { renderApp } from "@dev/testing/renderApp";
 
@@ -176,6 +176,16 @@ describe("search", () => {
     await app.user.press(await screen.findByRole("button", { name: "Clear filters" }));
 
     expect(await findCard("Kyz Zhibek")).toBeOnTheScreen();
+  });
+
+  it("closes on Android's back button", async () => {
+    const addListener = jest.spyOn(BackHandler, "addEventListener");
+    const app = await renderApp();
+    await searchFor(app, "Macbeth");
+
+    await act(async () => addListener.mock.lastCall[1]());
+
+    expect(screen.queryByPlaceholderText("Title, cast or venue")).not.toBeOnTheScreen();
   });
 
   it("repeats a search without results in all cities", async () => {

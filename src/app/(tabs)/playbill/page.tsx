@@ -14,6 +14,7 @@ import { useAppSelector } from "@/store/hooks";
 import { ALL_CITIES } from "@/store/settingsSlice";
 import PlaybillSkeleton from "./components/PlaybillSkeleton";
 import ShowList from "./components/ShowList";
+import { useAndroidBack } from "./useAndroidBack";
 import { usePosterPrefetch } from "./usePosterPrefetch";
 
 export default function PlaybillPage({ navigation }: TabPageProps<"Playbill">): ReactElement {
@@ -26,6 +27,7 @@ export default function PlaybillPage({ navigation }: TabPageProps<"Playbill">): 
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
   usePosterPrefetch(shows.data);
+  useAndroidBack(isSearching, () => setSearchText(null));
 
   const cityName =
     cityId === ALL_CITIES
@@ -42,16 +44,18 @@ export default function PlaybillPage({ navigation }: TabPageProps<"Playbill">): 
         onPress: () => navigation.navigate("CityPicker", { purpose: "playbill" }),
       }}
       rightAction={
-        <IconButton
-          variant="surface"
-          icon={isSearching ? "x" : "search"}
-          accessibilityLabel={t(isSearching ? "closeSearch" : "search")}
-          onPress={() => setSearchText(isSearching ? null : "")}
-        />
+        query.data && (
+          <IconButton
+            variant="surface"
+            icon={isSearching ? "x" : "search"}
+            accessibilityLabel={t(isSearching ? "closeSearch" : "search")}
+            onPress={() => setSearchText(isSearching ? null : "")}
+          />
+        )
       }
       isScrollable={query.data === undefined}
     >
-      {isSearching && query.data && (
+      {isSearching && (
         <View style={styles.search}>
           <TextField
             label={t("search")}

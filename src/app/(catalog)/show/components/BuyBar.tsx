@@ -24,7 +24,13 @@ export default function BuyBar({ performance, cityName }: Props): ReactElement {
 
   return (
     <StickyAction>
-      <Text variant="caption" color="textSecondary" align="center">
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+      >
         {isOnline ? [date, cityName].filter(Boolean).join(" · ") : t("common:offline")}
       </Text>
       <Button

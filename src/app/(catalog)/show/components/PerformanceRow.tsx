@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Badge from "@/components/Badge";
 import Button from "@/components/Button";
 import SeatAlertButton from "@/components/SeatAlertButton";
@@ -16,6 +16,8 @@ import { formatVenueDate, type DateStyle } from "@/lib/formatDate";
 import { formatKzt } from "@/lib/formatNumber";
 import { getLowestPrice, getSalesState } from "@/lib/performances";
 
+const MIN_DETAILS_WIDTH = 100;
+
 type Props = { performance: Performance; cityName: string; now: number };
 
 export default function PerformanceRow({ performance, cityName, now }: Props): ReactElement {
@@ -24,6 +26,7 @@ export default function PerformanceRow({ performance, cityName, now }: Props): R
   const language = useLanguage();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const { fontScale } = useWindowDimensions();
   const { id, startsAt, previousStartsAt, salesOpenAt, venueName } = performance;
   const salesState = getSalesState(performance, now);
   const isCancelled = salesState === "cancelled";
@@ -54,7 +57,7 @@ export default function PerformanceRow({ performance, cityName, now }: Props): R
           {formatStart("shortMonth").replace(".", "").toUpperCase()}
         </Text>
       </View>
-      <View style={styles.details}>
+      <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * Math.min(fontScale, 2) }]}>
         <Text variant="bodyStrong" style={isCancelled && styles.cancelled}>
           {capitalize(formatStart("weekdayTime"))}
         </Text>
@@ -100,7 +103,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   month: { fontSize: 12, lineHeight: 15 },
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  details: { flexGrow: 1, flexShrink: 1 },
   cancelled: { textDecorationLine: "line-through" },
   action: { marginLeft: "auto", paddingVertical: spacing.xs },
 });

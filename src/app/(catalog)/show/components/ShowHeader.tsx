@@ -3,7 +3,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import IconButton from "@/components/IconButton";
 import Text from "@/components/Text";
@@ -14,6 +14,8 @@ import type { Show } from "@/lib/api/generated/types.gen";
 import { useServices } from "@/services/ServicesContext";
 
 export const HEADER_HEIGHT = 60;
+/** Matches the native header of the other screens. */
+const BACK_ICON = Platform.OS === "ios" ? "chevron-left" : "arrow-left";
 
 type Props = { show: Show | undefined; isOverPoster: boolean };
 
@@ -51,7 +53,7 @@ export default function ShowHeader({ show, isOverPoster }: Props): ReactElement 
         />
       )}
       <IconButton
-        icon="chevron-left"
+        icon={BACK_ICON}
         variant={buttonVariant}
         accessibilityLabel={t("common:back")}
         onPress={navigation.goBack}

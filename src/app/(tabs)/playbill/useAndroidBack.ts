@@ -1,0 +1,19 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+import { BackHandler, Platform } from "react-native";
+
+/** While `isEnabled` on the focused screen, Android's back button calls `onBack` and does not navigate. */
+export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
+  // The browser preview has no BackHandler.
+  const isActive = useIsFocused() && isEnabled && Platform.OS !== "web";
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (!isActive) return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isActive]);
+}
