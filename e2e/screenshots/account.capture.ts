@@ -71,6 +71,7 @@ describeAppVariants(() => {
     await expect(page.getByText(t("notifications:seatAlert.on"), { exact: true })).toBeVisible();
     await capture("seat-alert-on");
 
+    await expect(page.getByRole("alert")).toBeHidden();
     await openScreen("Notifications");
     await expect(page.getByText(t("notifications:inbox.emptyTitle"))).toBeVisible();
     await capture("inbox-empty");

@@ -81,6 +81,20 @@ describeAppVariants(() => {
     });
   });
 
+  test("no shows", async ({ page, t, openApp, capture }) => {
+    await editResponses(page, /^\/(shows|votes\/totals)$/, (name, value) =>
+      name === "items" ? [] : value,
+    );
+    await openApp({ city: "aktobe" });
+    await openScreen(page, "Tabs", { screen: "Award" });
+    await expect(page.getByText(t("award:rankings.empty"))).toBeVisible();
+    await capture("empty-award");
+
+    await openScreen(page, "WishList");
+    await expect(page.getByText(t("votes:wishList.noShowsTitle"))).toBeVisible();
+    await capture("empty-wish-list");
+  });
+
   test("crash", async ({ page, t, openApp, capture }) => {
     await editResponses(page, /^\/award$/, (name, value) =>
       name === "finalistShowIds" ? null : value,

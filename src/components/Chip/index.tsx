@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   compact: { minHeight: 34, gap: 5, paddingHorizontal: 9 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   dot: { width: 10, height: 10, borderRadius: radii.pill },
 });

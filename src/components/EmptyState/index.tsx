@@ -1,11 +1,10 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Button from "@/components/Button";
-import Icon, { type IconName } from "@/components/Icon";
+import type { IconName } from "@/components/Icon";
+import Medallion from "@/components/Medallion";
 import Text from "@/components/Text";
-import { radii, spacing } from "@/constants/layout";
-import { useTheme } from "@/hooks/useTheme";
+import { spacing } from "@/constants/layout";
 
 type Action = { label: string; onPress: () => void; isBusy?: boolean };
 
@@ -24,17 +23,11 @@ export default function EmptyState({
   action,
   secondaryAction,
 }: Props): ReactElement {
-  const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <LinearGradient
-        colors={[colors.brandLight, colors.brand]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={styles.circle}
-      >
-        <Icon name={icon} size={40} color="onBrand" />
-      </LinearGradient>
+      <View style={styles.medallion}>
+        <Medallion icon={icon} size={96} />
+      </View>
       <Text variant="heading" role="heading" align="center">
         {title}
       </Text>
@@ -58,13 +51,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xxl,
   },
-  circle: {
-    width: 96,
-    height: 96,
-    borderRadius: radii.pill,
-    alignItems: "center",
-    justifyContent: "center",
-    marginBottom: spacing.md,
-  },
+  medallion: { marginBottom: spacing.md },
   action: { minWidth: 160, maxWidth: "100%", marginTop: spacing.md },
 });

@@ -22,5 +22,5 @@ export default function Section({ title, action, children }: Props): ReactElemen
 const styles = StyleSheet.create({
   section: { gap: spacing.sm, marginTop: spacing.xs },
   header: { flexDirection: "row", alignItems: "center", paddingLeft: spacing.xs },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, alignItems: "flex-start" },
   titleButton: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 });

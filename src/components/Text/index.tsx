@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
+import { Text as NativeText, type TextProps } from "react-native";
 import type { ColorName } from "@/constants/colors";
 import { textVariants, type TextVariant } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
@@ -31,6 +31,3 @@ export default function Text({
     />
   );
 }
-
-// A word wider than its row breaks instead of overflowing.
-const styles = StyleSheet.create({ text: { minWidth: 0 } });

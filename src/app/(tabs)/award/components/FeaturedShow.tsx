@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     backgroundColor: SCRIM_COLOR,
   },
   labelRow: { flexDirection: "row", alignItems: "center", gap: 6 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });
