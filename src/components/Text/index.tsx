@@ -21,12 +21,7 @@ export default function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[
-        styles.text,
-        textVariants[variant],
-        { color: colors[color], textAlign: align },
-        style,
-      ]}
+      style={[textVariants[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />
   );
