@@ -25,5 +25,6 @@ export default defineConfig({
   projects: [
     { name: "e2e", testDir: "e2e", testMatch: "*.spec.ts" },
     { name: "screenshots", testDir: "e2e/screenshots", testMatch: "*.capture.ts" },
+    { name: "bench", testDir: "e2e/bench", testMatch: "*.bench.ts", timeout: 600_000 },
   ],
 });

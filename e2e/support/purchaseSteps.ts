@@ -25,7 +25,7 @@ export async function getHallBox(page: Page): Promise<Box> {
   return box;
 }
 
-async function getSeatPoint(page: Page, layout: HallLayout, seat: HallSeat): Promise<Point> {
+export async function getSeatPoint(page: Page, layout: HallLayout, seat: HallSeat): Promise<Point> {
   const box = await getHallBox(page);
   const scale = box.width / layout.width;
   return { x: box.x + seat.x * scale, y: box.y + seat.y * scale };
