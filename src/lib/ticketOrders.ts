@@ -1,4 +1,4 @@
-import type { OrderPerformance, Ticket } from "./api/generated/types.gen";
+import type { OrderPerformance, OrderSeat, Ticket } from "./api/generated/types.gen";
 
 const MINUTE_MS = 60_000;
 // Hermes creates a native collator for every `localeCompare` call.
@@ -24,8 +24,8 @@ export type TicketState =
 
 export type RefundAvailability = "allowed" | "deadlinePassed" | "ticketUsed" | "notApplicable";
 
-function compareSeats(left: Ticket, right: Ticket): number {
-  const getSeatKey = ({ section, row, label }: Ticket): string => `${section} ${row} ${label}`;
+export function compareSeats(left: OrderSeat, right: OrderSeat): number {
+  const getSeatKey = ({ section, row, label }: OrderSeat): string => `${section} ${row} ${label}`;
   return seatCollator.compare(getSeatKey(left), getSeatKey(right));
 }
 

@@ -22,7 +22,7 @@ export default function OrderSummary({ order }: Props): ReactElement {
   return (
     <>
       <Card style={styles.performance}>
-        <Poster url={performance.posterThumbnailUrl} size={84} />
+        <Poster url={performance.posterThumbnailUrl} size={64} />
         <View style={styles.details}>
           <Text variant="showTitle">{performance.showTitle}</Text>
           <IconRow

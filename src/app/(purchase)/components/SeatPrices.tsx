@@ -6,6 +6,7 @@ import Text from "@/components/Text";
 import { spacing } from "@/constants/layout";
 import type { OrderSeat } from "@/lib/api/generated/types.gen";
 import { formatKzt } from "@/lib/formatNumber";
+import { compareSeats } from "@/lib/ticketOrders";
 
 type Props = { seats: OrderSeat[]; totalLabel: string; totalKzt: number };
 
@@ -13,7 +14,7 @@ export default function SeatPrices({ seats, totalLabel, totalKzt }: Props): Reac
   const { t } = useTranslation("seatMap");
   return (
     <>
-      {seats.map(({ seatId, section, row, label, priceKzt }) => (
+      {[...seats].sort(compareSeats).map(({ seatId, section, row, label, priceKzt }) => (
         <View key={seatId} accessible style={styles.line}>
           <Text style={styles.seat}>{t("seat", { section, row, label })}</Text>
           <Text variant="bodyStrong">{formatKzt(priceKzt)}</Text>
@@ -32,7 +33,7 @@ export default function SeatPrices({ seats, totalLabel, totalKzt }: Props): Reac
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", columnGap: spacing.md },
-  seat: { flex: 1 },
+  seat: { flex: 1, minWidth: 0 },
   // With large text, the amount wraps under its label.
   total: { flexWrap: "wrap", justifyContent: "space-between" },
 });

@@ -43,7 +43,7 @@ export function useHoldRequest(performanceId: string, layout: HallLayout): HoldR
       );
     }
 
-    // In the hall's order, not the order of the taps: Checkout and the tickets keep it.
+    // In the hall's order, so the request does not depend on the order of the taps.
     const seatIds = layout.seats.filter((seat) => seats.includes(seat)).map((seat) => seat.seatId);
     requireSignIn(() =>
       createHold(seatIds, {
