@@ -17,6 +17,7 @@ import { badgeIcons } from "../badgeIcons";
 
 /** At the default text size; with larger text the badges wrap onto a second row. */
 const MIN_BADGE_WIDTH = 80;
+const MAX_TOTAL_FONT_SCALE = 1.4;
 
 type Props = { points: number; badges: BadgeProgress[] };
 
@@ -33,8 +34,17 @@ export default function PointsCard({ points, badges }: Props): ReactElement {
   return (
     <Card>
       <View style={styles.header}>
-        <Text color="textSecondary" style={styles.total}>
-          <Text variant="title" color="price" style={styles.points}>
+        <Text
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_TOTAL_FONT_SCALE}
+          style={styles.total}
+        >
+          <Text
+            variant="title"
+            color="price"
+            maxFontSizeMultiplier={MAX_TOTAL_FONT_SCALE}
+            style={styles.points}
+          >
             {formatNumber(points)}
           </Text>{" "}
           {t("pointsUnit", { count: points })}
@@ -96,7 +106,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.md,
     marginHorizontal: -spacing.md,
   },
-  badge: { flexGrow: 1, alignItems: "center" },
+  badge: { flexGrow: 1, alignItems: "center", paddingHorizontal: spacing.xs },
   badgeTitle: { marginTop: 6 },
   rule: {
     flexDirection: "row",
