@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, isNull, or } from "drizzle-orm";
+import { and, count, eq, inArray, isNotNull, isNull, or } from "drizzle-orm";
 import type { Queryable } from "../../db/client.ts";
 import { shows } from "../../db/schema/catalog.ts";
 import { postAuthors, postReports, posts } from "../../db/schema/discussions.ts";
@@ -39,7 +39,8 @@ export async function listModeratedPosts(
   // The page is chosen before the joins: joining first took 2 s at 200,000 posts.
   const page = db
     .select({ id: posts.id })
-    .from(posts)
+    // A rare text is four times slower to find in the order of that index than by a table scan.
+    .from(posts, { ignoreIndex: query.q ? ["posts_created_at"] : [] })
     .where(condition)
     .orderBy(...order)
     .limit(query.perPage)
@@ -79,17 +80,11 @@ export async function listSuspensions(
   query: PageQuery,
 ): Promise<{ items: Suspension[]; total: number }> {
   const { q } = query;
-  const matchingIds = q
-    ? db
-        .select({ userId: profiles.userId })
-        .from(profiles)
-        .where(
-          or(containsText(profiles.email, q.toLowerCase()), containsText(profiles.displayName, q)),
-        )
-    : undefined;
   const condition = and(
     isNotNull(postAuthors.suspendedAt),
-    matchingIds && inArray(postAuthors.userId, matchingIds),
+    q
+      ? or(containsText(profiles.email, q.toLowerCase()), containsText(profiles.displayName, q))
+      : undefined,
   );
   const rows = await db
     .select({ id: postAuthors.userId, ...contactColumns, suspendedAt: postAuthors.suspendedAt })
@@ -99,11 +94,16 @@ export async function listSuspensions(
     .orderBy(getPageOrder(query, { suspendedAt: postAuthors.suspendedAt }), postAuthors.userId)
     .limit(query.perPage)
     .offset(getPageOffset(query));
+  const [totals] = await db
+    .select({ total: count() })
+    .from(postAuthors)
+    .innerJoin(profiles, eq(profiles.userId, postAuthors.userId))
+    .where(condition);
   return {
     items: rows.map((row) => ({
       ...row,
       suspendedAt: requireFound(row.suspendedAt).toISOString(),
     })),
-    total: await db.$count(postAuthors, condition),
+    total: totals?.total ?? 0,
   };
 }
