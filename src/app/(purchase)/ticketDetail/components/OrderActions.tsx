@@ -91,5 +91,5 @@ export default function OrderActions({ order, canAddToCalendar }: Props): ReactE
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: "45%" },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: "45%" },
 });

@@ -38,7 +38,7 @@ export default function RefundProgress({ isComplete }: Props): ReactElement {
             variant={step === currentStep ? "captionStrong" : "caption"}
             color={step === currentStep ? "text" : "textSecondary"}
             align="center"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.2}
           >
             {t(`refund.steps.${step}`)}
           </Text>
