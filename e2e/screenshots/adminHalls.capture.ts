@@ -30,19 +30,22 @@ describeAdminVariants(() => {
     await page.getByRole("application").press("Space");
     await capture("halls-editor", { fullPage: true });
 
+    await page.getByRole("button", { name: halls.plan.removeSeats }).click();
+    await page.getByRole("button", { name: halls.editor.save }).click();
+    await expect(page.getByRole("alert").getByRole("listitem").first()).toBeVisible();
+    await capture("halls-sold-seat");
+  });
+
+  test("new price zone", async ({ page, locale, openAdmin, capture }) => {
+    const { halls } = getMessages(locale);
+    await openAdmin("admin", "/halls/main-hall");
+    await page.getByRole("application").press("ArrowRight");
+    await page.getByRole("application").press("Space");
     await page.getByRole("combobox", { name: halls.fields.zone }).fill("VIP");
     await page.getByRole("button", { name: halls.plan.setZone }).click();
     await page.getByRole("button", { name: halls.editor.save }).click();
     await expect(page.getByRole("dialog")).toBeVisible();
     await capture("halls-new-zone");
-
-    await page.keyboard.press("Escape");
-    await page.getByRole("combobox", { name: halls.fields.zone }).fill("A");
-    await page.getByRole("button", { name: halls.plan.setZone }).click();
-    await page.getByRole("button", { name: halls.plan.removeSeats }).click();
-    await page.getByRole("button", { name: halls.editor.save }).click();
-    await expect(page.getByRole("alert").getByRole("listitem").first()).toBeVisible();
-    await capture("halls-sold-seat");
   });
 
   test("hall import", async ({ page, locale, openAdmin, capture }) => {

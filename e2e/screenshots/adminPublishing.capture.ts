@@ -4,6 +4,8 @@ import { describeAdminVariants, test } from "../support/scenarios";
 const pages = [
   { name: "admin-shows", path: "/shows", selector: "main a img" },
   { name: "admin-show-edit", path: "/shows/kyz-zhibek", selector: "main time" },
+  { name: "admin-show-create", path: "/shows/create", selector: "fieldset input" },
+  { name: "admin-performance-create", path: "/performances/create", selector: "fieldset input" },
   { name: "admin-cities", path: "/cities", selector: "tbody b" },
   { name: "admin-city-create", path: "/cities/create", selector: "fieldset input" },
   { name: "admin-performances", path: "/performances", selector: "tbody time" },

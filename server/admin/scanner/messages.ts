@@ -104,13 +104,13 @@ const ru: typeof en = {
   loading: "Загрузка",
   signIn: {
     title: "Вход для сотрудников",
-    description: "Введите рабочий e-mail, и мы пришлём код.",
-    email: "E-mail",
+    description: "Введите рабочую почту, и мы пришлём код.",
+    email: "Эл. почта",
     sendCode: "Получить код",
     codeDescription: (email) => `Если ${email} — адрес сотрудника, мы отправили на него 6 цифр.`,
     code: "Код",
     verify: "Войти",
-    back: "Другой e-mail или новый код",
+    back: "Другая почта или новый код",
     queueKept: (count) => `Проходов на этом телефоне: ${count}. Они отправятся после входа.`,
   },
   setup: {

@@ -1,6 +1,7 @@
+import { Card } from "@mui/material";
 import type { ReactElement, ReactNode } from "react";
 import { List, type ListProps, useListContext } from "react-admin";
-import { ErrorState } from "./ErrorState.tsx";
+import { ErrorState, silentQueryOptions } from "./ErrorState.tsx";
 import { ListPagination } from "./ListPagination.tsx";
 import { Page } from "./Page.tsx";
 
@@ -16,13 +17,15 @@ function ListError(): ReactElement {
 }
 
 /** A react-admin List under a page header. Its `filters` must be `alwaysOn`. */
-export function ListPage({ title, subtitle, actions, ...listProps }: Props): ReactElement {
+export function ListPage({ title, subtitle, actions, empty, ...listProps }: Props): ReactElement {
   return (
     <Page title={title} subtitle={subtitle} actions={actions}>
       <List
         title={false}
         actions={false}
         perPage={25}
+        empty={empty && <Card sx={{ flex: 1 }}>{empty}</Card>}
+        queryOptions={silentQueryOptions}
         error={<ListError />}
         pagination={<ListPagination />}
         {...listProps}

@@ -3,6 +3,7 @@ import { Admin, CustomRoutes, memoryStore, Resource } from "react-admin";
 import { Route } from "react-router-dom";
 import type { StaffRole } from "../api/session.ts";
 import { LoadingState } from "../components/LoadingState.tsx";
+import { NotFoundPage } from "../components/NotFoundPage.tsx";
 import { filterByRole } from "../features/feature.ts";
 import { features } from "../features/features.ts";
 import { createAdminTheme } from "../theme/createAdminTheme.ts";
@@ -11,7 +12,6 @@ import { dataProvider } from "./dataProvider.ts";
 import { HomeRedirect } from "./HomeRedirect.tsx";
 import { i18nProvider } from "./i18nProvider.ts";
 import { Layout } from "./Layout.tsx";
-import { NotFoundPage } from "./NotFoundPage.tsx";
 import { queryClient } from "./queryClient.ts";
 import { SignInPage } from "./SignInPage.tsx";
 

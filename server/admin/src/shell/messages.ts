@@ -1,7 +1,6 @@
 const en = {
   ra: {
     notification: { created: "Created", updated: "Changes saved", deleted: "Deleted" },
-    navigation: { no_filtered_results: "Nothing matches this search." },
   },
   common: {
     back: "Back",
@@ -10,6 +9,7 @@ const en = {
     irreversible: "This can't be undone.",
     retry: "Try again",
     unsaved: { title: "Leave without saving?", leave: "Leave", stay: "Keep editing" },
+    noResults: "Nothing matches this search",
     loading: "Loading",
     loadFailed: "Couldn't load this page",
     roles: {
@@ -57,7 +57,6 @@ const en = {
 const ru: typeof en = {
   ra: {
     notification: { created: "Создано", updated: "Изменения сохранены", deleted: "Удалено" },
-    navigation: { no_filtered_results: "По этому запросу ничего не найдено." },
   },
   common: {
     back: "Назад",
@@ -66,6 +65,7 @@ const ru: typeof en = {
     irreversible: "Это действие нельзя отменить.",
     retry: "Повторить",
     unsaved: { title: "Уйти без сохранения?", leave: "Уйти", stay: "Остаться" },
+    noResults: "По этому запросу ничего не найдено",
     loading: "Загрузка",
     loadFailed: "Не удалось загрузить страницу",
     roles: {

@@ -2,8 +2,8 @@ import { Alert, Button, Stack, TextField } from "@mui/material";
 import { useMutation } from "@tanstack/react-query";
 import { type FormEvent, type ReactElement, useState } from "react";
 import { useNotify, useTranslate } from "react-admin";
-import { getAccountPreview } from "../../api/generated/sdk.gen.ts";
 import { getErrorMessage } from "../../api/ApiError.ts";
+import { getAccountPreview } from "../../api/generated/sdk.gen.ts";
 import { Page } from "../../components/Page.tsx";
 import { Section } from "../../components/Section.tsx";
 import { AccountSection } from "./AccountSection.tsx";
@@ -29,9 +29,17 @@ export function AccountDeletionPage(): ReactElement {
   return (
     <Page title={translate("accounts.title")} subtitle={translate("accounts.subtitle")}>
       <Section>
-        <Stack component="form" direction="row" flexWrap="wrap" gap={1.5} onSubmit={submitSearch}>
+        <Stack
+          component="form"
+          direction="row"
+          alignItems="center"
+          flexWrap="wrap"
+          gap={1.5}
+          onSubmit={submitSearch}
+        >
           <TextField
             required
+            margin="none"
             label={translate("accounts.email")}
             value={email}
             onChange={(event) => setEmail(event.target.value)}

@@ -18,7 +18,7 @@ const en = {
     delete: "Delete account",
     confirmTitle: "Delete the account of %{email}?",
     confirmDescription:
-      "The profile, votes, points, posts and support requests will be erased. Orders stay in the accounts without a name. The viewer gets a confirmation by e-mail, with any tickets that stay valid. This can't be undone.",
+      "The profile, votes, points, posts and support requests will be erased. Orders are kept for accounting without a name. The viewer gets a confirmation by e-mail, with any tickets that stay valid. This can't be undone.",
     refundOrders: "Refund the orders that allow it: %{amount}",
     deleted: "Account deleted",
   },

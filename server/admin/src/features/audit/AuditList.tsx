@@ -15,6 +15,7 @@ import { Link } from "react-router-dom";
 import type { AuditEntry } from "../../api/generated/types.gen.ts";
 import { EmptyState } from "../../components/EmptyState.tsx";
 import { ListPage } from "../../components/ListPage.tsx";
+import { NoResults } from "../../components/NoResults.tsx";
 import { VenueTime } from "../../components/VenueTime.tsx";
 import { formatLocalTime } from "../../lib/formatTime.ts";
 import { actionNames } from "./actionNames.ts";
@@ -24,13 +25,13 @@ const Column = DataTable.Col<AuditEntry>;
 const actionChoices = Object.keys(actionNames).map((id) => ({ id, name: `audit.actions.${id}` }));
 
 const filters = [
-  <SearchInput key="q" source="q" sx={{ width: 200 }} alwaysOn />,
+  <SearchInput key="q" source="q" sx={{ width: 170 }} alwaysOn />,
   <AutocompleteInput
     key="action"
     source="action"
     label="audit.action"
     choices={actionChoices}
-    sx={{ minWidth: 200 }}
+    sx={{ width: 200 }}
     alwaysOn
   />,
   <ReferenceInput
@@ -108,7 +109,7 @@ export function AuditList(): ReactElement {
         />
       }
     >
-      <DataTable bulkActionButtons={false} rowClick={false}>
+      <DataTable bulkActionButtons={false} empty={<NoResults />} rowClick={false}>
         <Column
           source="createdAt"
           label="audit.time"

@@ -28,7 +28,11 @@ export function SeasonList(): ReactElement {
         />
       }
     >
-      <DataTable bulkActionButtons={false} rowClick="show">
+      <DataTable
+        bulkActionButtons={false}
+        rowClick="show"
+        sx={{ "& td": { whiteSpace: "nowrap" } }}
+      >
         <Column label="awards.fields.title" render={({ title }) => <b>{translateText(title)}</b>} />
         <Column label="awards.fields.state" render={(season) => <SeasonState season={season} />} />
         <Column

@@ -78,7 +78,7 @@ export function SeasonPage(): ReactElement {
       {...pageProps}
       actions={
         <>
-          <Button component={Link} to={`/seasons/${id}`}>
+          <Button variant="outlined" component={Link} to={`/seasons/${id}`}>
             {translate("awards.edit")}
           </Button>
           {leader && season.hasStarted && (

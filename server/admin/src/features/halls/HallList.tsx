@@ -6,6 +6,7 @@ import type { StaffHallSummary } from "../../api/generated/types.gen.ts";
 import { CreateLink } from "../../components/CreateLink.tsx";
 import { EmptyState } from "../../components/EmptyState.tsx";
 import { ListPage } from "../../components/ListPage.tsx";
+import { NoResults } from "../../components/NoResults.tsx";
 import { getZoneColor } from "../../components/SeatMap/zoneColors.ts";
 import { translateText } from "../../lib/locale.ts";
 import { ZoneLabel } from "./plan/ZoneLabel.tsx";
@@ -29,7 +30,7 @@ export function HallList(): ReactElement {
         />
       }
     >
-      <DataTable bulkActionButtons={false} rowClick="edit">
+      <DataTable bulkActionButtons={false} empty={<NoResults />} rowClick="edit">
         <DataTable.Col<StaffHallSummary>
           label="halls.name"
           render={(hall) => <Typography fontWeight={700}>{translateText(hall.name)}</Typography>}

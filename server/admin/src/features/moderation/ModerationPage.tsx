@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { List, SearchInput, useListContext, useTranslate } from "react-admin";
 import { useSearchParams } from "react-router-dom";
 import { EmptyState } from "../../components/EmptyState.tsx";
-import { ErrorState } from "../../components/ErrorState.tsx";
+import { ErrorState, silentQueryOptions } from "../../components/ErrorState.tsx";
 import { ListPagination } from "../../components/ListPagination.tsx";
 import { LoadingState } from "../../components/LoadingState.tsx";
 import { Page } from "../../components/Page.tsx";
@@ -66,6 +66,7 @@ export function ModerationPage(): ReactElement {
         sort={{ field: "createdAt", order: tabName === "reported" ? "ASC" : "DESC" }}
         disableSyncWithLocation
         storeKey={false}
+        queryOptions={silentQueryOptions}
       >
         <TabContent tabName={tabName} />
       </List>

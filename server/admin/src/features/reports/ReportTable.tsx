@@ -7,7 +7,7 @@ import {
   type RaRecord,
   useListController,
 } from "react-admin";
-import { ErrorState } from "../../components/ErrorState.tsx";
+import { ErrorState, silentQueryOptions } from "../../components/ErrorState.tsx";
 import { ListPagination } from "../../components/ListPagination.tsx";
 
 type Props<Row extends RaRecord> = Pick<ListControllerProps, "filter" | "sort" | "perPage"> & {
@@ -30,6 +30,7 @@ export function ReportTable<Row extends RaRecord>({
     resource,
     disableSyncWithLocation: true,
     storeKey: false,
+    queryOptions: silentQueryOptions,
   });
 
   if (list.error) return <ErrorState error={list.error} onRetry={list.refetch} />;

@@ -3,6 +3,7 @@ import { DataTable, SearchInput, useTranslate } from "react-admin";
 import type { StaffMember } from "../../api/generated/types.gen.ts";
 import { CreateLink } from "../../components/CreateLink.tsx";
 import { ListPage } from "../../components/ListPage.tsx";
+import { NoResults } from "../../components/NoResults.tsx";
 import { StatusChip } from "../../components/StatusChip.tsx";
 
 const Column = DataTable.Col<StaffMember>;
@@ -18,7 +19,7 @@ export function StaffList(): ReactElement {
       filters={filters}
       sort={{ field: "name", order: "ASC" }}
     >
-      <DataTable bulkActionButtons={false}>
+      <DataTable bulkActionButtons={false} empty={<NoResults />}>
         <Column source="name" label="staff.name" render={(member) => <b>{member.name}</b>} />
         <Column source="email" label="staff.email" />
         <Column

@@ -6,6 +6,7 @@ import { Link } from "react-router-dom";
 import type { StaffSupportThread } from "../../api/generated/types.gen.ts";
 import { EmptyState } from "../../components/EmptyState.tsx";
 import { ListPage } from "../../components/ListPage.tsx";
+import { NoResults } from "../../components/NoResults.tsx";
 import { formatLocalTime } from "../../lib/formatTime.ts";
 import { messages } from "./messages.ts";
 import { ThreadStatus } from "./ThreadStatus.tsx";
@@ -78,7 +79,7 @@ export function ThreadList(): ReactElement {
         />
       }
     >
-      <DataTable bulkActionButtons={false} rowClick="edit">
+      <DataTable bulkActionButtons={false} empty={<NoResults />} rowClick="edit">
         <Column label="support.viewer" render={(thread) => <Viewer thread={thread} />} />
         <Column
           source="topic"

@@ -4,8 +4,8 @@ export const en = {
     seatCount: "%{smart_count} seat |||| %{smart_count} seats",
     performances: {
       subtitle: "Choose a performance to open its seat map.",
-      emptyTitle: "No performances found",
-      emptyDescription: "Change the search, or ask an administrator to add a performance.",
+      emptyTitle: "No upcoming performances",
+      emptyDescription: "A performance appears here once an administrator adds it.",
     },
     seats: {
       title: "Seats",
@@ -51,8 +51,10 @@ export const en = {
       kind: "Type",
       kinds: { purchase: "Purchase", invitation: "Invitation" },
       deletedAccount: "Deleted account",
-      emptyTitle: "No orders found",
-      emptyDescription:
+      emptyTitle: "No orders yet",
+      emptyDescription: "Purchases and invitations will appear here.",
+      noResultsTitle: "No orders found",
+      noResultsDescription:
         "Type the start of the number or the address, or the whole ticket code, and check the filters.",
       statuses: {
         pending: "Awaiting payment",
@@ -91,7 +93,7 @@ export const en = {
       notCaptured: "Not charged",
       requestedAt: "Requested",
       completedAt: "Completed",
-      inProgress: "In progress",
+      inProgress: "Not yet",
       cause: "Started by",
       causes: {
         viewer: "The viewer",

@@ -6,8 +6,8 @@ export const ru: typeof en = {
     seatCount: "%{smart_count} место |||| %{smart_count} места |||| %{smart_count} мест",
     performances: {
       subtitle: "Выберите показ, чтобы открыть схему зала.",
-      emptyTitle: "Показы не найдены",
-      emptyDescription: "Измените запрос или попросите администратора добавить показ.",
+      emptyTitle: "Предстоящих показов нет",
+      emptyDescription: "Показ появится здесь, когда администратор его добавит.",
     },
     seats: {
       title: "Места",
@@ -39,7 +39,7 @@ export const ru: typeof en = {
         "Приглашение на %{smart_count} место |||| Приглашение на %{smart_count} места |||| Приглашение на %{smart_count} мест",
       description:
         "Гость получит бесплатные билеты по почте и увидит их в приложении, войдя с этим адресом.",
-      email: "E-mail гостя",
+      email: "Эл. почта гостя",
       language: "Язык письма",
       languageHint: "Если у гостя есть аккаунт, письмо придёт на языке аккаунта.",
       limit: "В одном приглашении не больше %{count} мест.",
@@ -47,8 +47,8 @@ export const ru: typeof en = {
       sent: "Приглашение отправлено",
     },
     orders: {
-      subtitle: "Поиск по номеру заказа, коду билета или e-mail.",
-      search: "Номер, код билета или e-mail",
+      subtitle: "Поиск по номеру заказа, коду билета или эл. почте.",
+      search: "Номер, код билета или почта",
       number: "Заказ",
       viewer: "Зритель",
       performance: "Показ",
@@ -57,8 +57,10 @@ export const ru: typeof en = {
       kind: "Тип",
       kinds: { purchase: "Покупка", invitation: "Приглашение" },
       deletedAccount: "Аккаунт удалён",
-      emptyTitle: "Заказы не найдены",
-      emptyDescription:
+      emptyTitle: "Заказов пока нет",
+      emptyDescription: "Здесь появятся покупки и приглашения.",
+      noResultsTitle: "Заказы не найдены",
+      noResultsDescription:
         "Введите начало номера или адреса либо код билета целиком и проверьте фильтры.",
       statuses: {
         pending: "Ждёт оплаты",
@@ -102,7 +104,7 @@ export const ru: typeof en = {
       notCaptured: "Не списано",
       requestedAt: "Запрошен",
       completedAt: "Завершён",
-      inProgress: "В процессе",
+      inProgress: "Ещё нет",
       cause: "Инициатор",
       causes: {
         viewer: "Зритель",

@@ -6,8 +6,8 @@ import type { StaffOrderSummary } from "../../../api/generated/types.gen.ts";
 import { EmptyState } from "../../../components/EmptyState.tsx";
 import { ListPage } from "../../../components/ListPage.tsx";
 import { Money } from "../../../components/Money.tsx";
-import { ShowTitle } from "../../../components/ShowTitle.tsx";
-import { formatLocalTime, formatVenueTime } from "../../../lib/formatTime.ts";
+import { PerformanceCell } from "../../../components/PerformanceCell.tsx";
+import { formatLocalTime } from "../../../lib/formatTime.ts";
 import { OrderNotices } from "./OrderNotices.tsx";
 import { OrderStatusChip } from "./OrderStatusChip.tsx";
 
@@ -68,11 +68,11 @@ export function OrderList(): ReactElement {
       alwaysOn
     />,
   ];
-  const emptyState = (
+  const renderEmptyState = (kind: "empty" | "noResults"): ReactElement => (
     <EmptyState
       icon={ReceiptLongOutlined}
-      title={translate("boxOffice.orders.emptyTitle")}
-      description={translate("boxOffice.orders.emptyDescription")}
+      title={translate(`boxOffice.orders.${kind}Title`)}
+      description={translate(`boxOffice.orders.${kind}Description`)}
     />
   );
 
@@ -82,10 +82,14 @@ export function OrderList(): ReactElement {
       subtitle={translate("boxOffice.orders.subtitle")}
       filters={filters}
       sort={{ field: "createdAt", order: "DESC" }}
-      empty={emptyState}
+      empty={renderEmptyState("empty")}
     >
       <OrderNotices />
-      <DataTable bulkActionButtons={false} rowClick={(id) => `/orders/${id}`} empty={emptyState}>
+      <DataTable
+        bulkActionButtons={false}
+        rowClick={(id) => `/orders/${id}`}
+        empty={renderEmptyState("noResults")}
+      >
         <Column
           source="createdAt"
           label="boxOffice.orders.number"
@@ -104,13 +108,7 @@ export function OrderList(): ReactElement {
         />
         <Column
           label="boxOffice.orders.performance"
-          render={({ performance }) => (
-            <CaptionedCell
-              caption={`${formatVenueTime(performance.startsAt)} · ${performance.cityName}`}
-            >
-              <ShowTitle>{performance.showTitle}</ShowTitle>
-            </CaptionedCell>
-          )}
+          render={({ performance }) => <PerformanceCell {...performance} />}
         />
         <Column
           label="boxOffice.orders.total"

@@ -5,6 +5,7 @@ import { DataTable, SearchInput, useTranslate } from "react-admin";
 import type { StaffPerformance } from "../../../api/generated/types.gen.ts";
 import { EmptyState } from "../../../components/EmptyState.tsx";
 import { ListPage } from "../../../components/ListPage.tsx";
+import { NoResults } from "../../../components/NoResults.tsx";
 import { ShowTitle } from "../../../components/ShowTitle.tsx";
 import { Occupancy } from "../../publishing/performances/Occupancy.tsx";
 import { PerformanceStatusChip } from "../../publishing/performances/PerformanceStatusChip.tsx";
@@ -15,13 +16,6 @@ const Column = DataTable.Col<StaffPerformance>;
 
 export function BoxOfficeList(): ReactElement {
   const translate = useTranslate();
-  const emptyState = (
-    <EmptyState
-      icon={ConfirmationNumberOutlined}
-      title={translate("boxOffice.performances.emptyTitle")}
-      description={translate("boxOffice.performances.emptyDescription")}
-    />
-  );
   return (
     <ListPage
       resource="performances"
@@ -31,12 +25,18 @@ export function BoxOfficeList(): ReactElement {
       filters={[<SearchInput key="q" source="q" alwaysOn />]}
       filter={{ period: "upcoming" }}
       sort={{ field: "startsAt", order: "ASC" }}
-      empty={emptyState}
+      empty={
+        <EmptyState
+          icon={ConfirmationNumberOutlined}
+          title={translate("boxOffice.performances.emptyTitle")}
+          description={translate("boxOffice.performances.emptyDescription")}
+        />
+      }
     >
       <DataTable
         bulkActionButtons={false}
         rowClick={(id) => `/box-office/${id}`}
-        empty={emptyState}
+        empty={<NoResults />}
       >
         <Column
           label="publishing.performances.show"

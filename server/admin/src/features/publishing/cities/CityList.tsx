@@ -5,6 +5,7 @@ import type { StaffCity } from "../../../api/generated/types.gen.ts";
 import { CreateLink } from "../../../components/CreateLink.tsx";
 import { EmptyState } from "../../../components/EmptyState.tsx";
 import { ListPage } from "../../../components/ListPage.tsx";
+import { NoResults } from "../../../components/NoResults.tsx";
 import { translateText } from "../../../lib/locale.ts";
 import { formatTimeZone } from "./timeZones.ts";
 
@@ -28,7 +29,7 @@ export function CityList(): ReactElement {
         />
       }
     >
-      <DataTable bulkActionButtons={false}>
+      <DataTable bulkActionButtons={false} empty={<NoResults />}>
         <Column
           source="name"
           label="publishing.cities.name"

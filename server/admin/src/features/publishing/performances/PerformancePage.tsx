@@ -3,9 +3,10 @@ import { type ReactElement, useState } from "react";
 import { useShowController, useTranslate } from "react-admin";
 import { Link } from "react-router-dom";
 import type { StaffPerformance } from "../../../api/generated/types.gen.ts";
-import { ErrorState } from "../../../components/ErrorState.tsx";
+import { ErrorState, silentQueryOptions } from "../../../components/ErrorState.tsx";
 import { LoadingState } from "../../../components/LoadingState.tsx";
 import { Page } from "../../../components/Page.tsx";
+import { ShowTitle } from "../../../components/ShowTitle.tsx";
 import { CancelDialog } from "./CancelDialog.tsx";
 import { DuplicateDialog } from "./DuplicateDialog.tsx";
 import { PerformanceDetails, PerformancePrices, PerformanceSales } from "./PerformanceDetails.tsx";
@@ -67,13 +68,13 @@ export function PerformancePage(): ReactElement {
     record: performance,
     error,
     refetch,
-  } = useShowController<StaffPerformance>({ redirectOnError: false });
+  } = useShowController<StaffPerformance>({ queryOptions: silentQueryOptions });
   if (!performance)
     return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
 
   return (
     <Page
-      title={performance.showTitle}
+      title={<ShowTitle>{performance.showTitle}</ShowTitle>}
       subtitle={<PerformanceStatusChip performance={performance} />}
       backPath="/performances"
       actions={<PerformanceActions performance={performance} />}

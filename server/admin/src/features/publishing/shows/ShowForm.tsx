@@ -15,6 +15,7 @@ import { FieldRow } from "../../../components/FieldRow.tsx";
 import { FormPage } from "../../../components/FormPage.tsx";
 import { LocalizedTextInput } from "../../../components/LocalizedTextInput.tsx";
 import { Section } from "../../../components/Section.tsx";
+import { ShowTitle } from "../../../components/ShowTitle.tsx";
 import { translateText } from "../../../lib/locale.ts";
 import { PosterInput } from "./PosterInput.tsx";
 import { PublicationButton } from "./PublicationButton.tsx";
@@ -30,7 +31,13 @@ function ShowForm(): ReactElement {
   const show = useRecordContext<StaffShow>();
   return (
     <FormPage
-      title={show ? translateText(show.title) : translate("publishing.shows.createTitle")}
+      title={
+        show ? (
+          <ShowTitle>{translateText(show.title)}</ShowTitle>
+        ) : (
+          translate("publishing.shows.createTitle")
+        )
+      }
       subtitle={
         show ? (
           <PublicationChip published={show.published} />

@@ -1,12 +1,13 @@
 import TheaterComedyOutlined from "@mui/icons-material/TheaterComedyOutlined";
 import { Box, Card, CardActionArea, Skeleton, Typography } from "@mui/material";
 import type { ReactElement } from "react";
-import { ListNoResults, SearchInput, SelectInput, useListContext, useTranslate } from "react-admin";
+import { SearchInput, SelectInput, useListContext, useTranslate } from "react-admin";
 import { Link } from "react-router-dom";
 import type { StaffShow } from "../../../api/generated/types.gen.ts";
 import { CreateLink } from "../../../components/CreateLink.tsx";
 import { EmptyState } from "../../../components/EmptyState.tsx";
 import { ListPage } from "../../../components/ListPage.tsx";
+import { NoResults } from "../../../components/NoResults.tsx";
 import { ShowTitle } from "../../../components/ShowTitle.tsx";
 import { translateText } from "../../../lib/locale.ts";
 import { Poster } from "./Poster.tsx";
@@ -54,7 +55,7 @@ function ShowCard({ show }: { show: StaffShow }): ReactElement {
 
 function ShowGrid(): ReactElement {
   const { data: shows } = useListContext<StaffShow>();
-  if (shows?.length === 0) return <ListNoResults />;
+  if (shows?.length === 0) return <NoResults />;
   return (
     <Box
       sx={{ display: "grid", gap: 2, gridTemplateColumns: "repeat(auto-fill, minmax(240px, 1fr))" }}

@@ -3,7 +3,7 @@ import { Button } from "@mui/material";
 import type { ReactElement } from "react";
 import { useTranslate } from "react-admin";
 import { Link } from "react-router-dom";
-import { EmptyState } from "../components/EmptyState.tsx";
+import { EmptyState } from "./EmptyState.tsx";
 
 export function NotFoundPage(): ReactElement {
   const translate = useTranslate();
