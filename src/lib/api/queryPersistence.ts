@@ -12,6 +12,7 @@ import { storageKeys } from "@/lib/storage/storage";
 const MAX_AGE_MS = 180 * 24 * 60 * 60 * 1000;
 /** Android cannot read an AsyncStorage value over 2 MB, and a failed read discards the whole cache. */
 const MAX_CACHE_BYTES = 1_800_000;
+const MAX_BYTES_PER_CODE_UNIT = 3;
 
 type StoredQuery = PersistedClient["clientState"]["queries"][number];
 
@@ -51,8 +52,13 @@ export function startPersistingQueries(queryClient: QueryClient): () => void {
 }
 
 function serializeClient(persistedClient: PersistedClient): string {
-  const queries = selectWithinSizeLimit(persistedClient.clientState.queries.map(omitErrors));
-  return JSON.stringify({ ...persistedClient, clientState: { mutations: [], queries } });
+  const stringifyWith = (queries: StoredQuery[]): string =>
+    JSON.stringify({ ...persistedClient, clientState: { mutations: [], queries } });
+  const queries = persistedClient.clientState.queries.map(omitErrors);
+  const json = stringifyWith(queries);
+  // This runs on every cache change, so the usual small cache is not measured query by query.
+  const isWithinLimit = json.length * MAX_BYTES_PER_CODE_UNIT <= MAX_CACHE_BYTES;
+  return isWithinLimit ? json : stringifyWith(selectWithinSizeLimit(queries));
 }
 
 /** A serialized axios error contains the request's bearer token. */
