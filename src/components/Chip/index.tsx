@@ -45,6 +45,7 @@ export default function Chip({
         <Text
           variant={isCompact ? "caption" : "body"}
           color={isSelected || isCompact ? "text" : "textSecondary"}
+          numberOfLines={1}
           style={[styles.label, { fontFamily: isSelected ? fonts.bold : fonts.medium }]}
         >
           {label}
