@@ -8,6 +8,7 @@ import { sendEmailJob } from "../../jobs/sendEmailJob.ts";
 import { recordAudit } from "../audit/recordAudit.ts";
 import { erasePostsOfViewer } from "../discussions/erasePosts.ts";
 import { enqueueOrderEmail } from "../orders/emails/orderEmailJob.ts";
+import { eraseRefundReasons } from "../orders/eraseRefundReasons.ts";
 import { lockOrder } from "../orders/lockOrder.ts";
 import { startRefund } from "../orders/requestRefund.ts";
 import { lockOwnProfile, lockProfile } from "../profiles/profiles.ts";
@@ -55,6 +56,7 @@ async function eraseAccount(
   await endHoldsOfViewer(tx, userId, now);
   await deleteVotesOfViewer(tx, userId);
   await erasePostsOfViewer(tx, userId);
+  await eraseRefundReasons(tx, userId);
   // Foreign keys delete every row with an `ownerColumn` and set `orders.userId` to null.
   await tx.delete(profiles).where(eq(profiles.userId, userId));
 }

@@ -47,6 +47,11 @@ export const publishingErrors = {
     ru: "Этот показ уже прошёл, перенести его нельзя. Дублируйте его на новую дату.",
     en: "This performance is over and can't be rescheduled. Duplicate it to a new date instead.",
   }),
+  showNotPublished: defineConflict("show_not_published", {
+    kk: "Бұл көрсетілімге билеттер сатылған. Оны ауыстыру үшін алдымен қойылымды жариялаңыз.",
+    ru: "На этот показ проданы билеты. Чтобы перенести его, сначала опубликуйте спектакль.",
+    en: "This performance has tickets. Publish its show before rescheduling it.",
+  }),
   performanceNotCancelled: defineConflict("performance_not_cancelled", {
     kk: "Барлық тапсырысты тек болмайтын көрсетілім үшін қайтаруға болады.",
     ru: "Вернуть деньги за все заказы можно только после отмены показа.",

@@ -10,6 +10,7 @@ import { ApiError, commonErrors, requireFound, ValidationError } from "../../htt
 import { fieldMessages } from "../../http/validation.ts";
 import { HOUR_MS, MINUTE_MS } from "../../lib/clock.ts";
 import { createId } from "../../lib/ids.ts";
+import { getPublishedPerformanceDetails } from "../catalog/performanceDetails.ts";
 import { lockOwnProfile } from "../profiles/profiles.ts";
 import { seatErrors } from "./errors.ts";
 import { assertSalesOpen, endHold, getSeatIds, isHoldActive } from "./holds.ts";
@@ -119,8 +120,6 @@ export function createHold(
   return runTransaction(db, async (tx) => {
     await lockOwnProfile(tx, userId);
     const now = clock.now();
-    const seats = await priceSeats(tx, selection, now);
-
     const recentHolds = await selectRecentHolds(tx).execute({
       userId,
       since: subMilliseconds(now, HOUR_MS),
@@ -128,13 +127,27 @@ export function createHold(
     const activeHold = recentHolds.find(
       (hold) => hold.performanceId === performanceId && isHoldActive(hold, now),
     );
-    if (activeHold && hasSameSeats(activeHold, seatIds)) return activeHold;
+    if (activeHold && hasSameSeats(activeHold, seatIds)) {
+      assertSalesOpen((await getPublishedPerformanceDetails(tx, performanceId)).performance, now);
+      return activeHold;
+    }
     enforceHourlyLimit(recentHolds, now);
 
-    const totalKzt = seats.reduce((sum, seat) => sum + seat.priceKzt, 0);
+    const holdId = createId();
     const expiresAt = addMilliseconds(now, HOLD_DURATION_MS);
+    const heldCount = await markSeatsHeld(tx, { ...selection, holdId, userId, expiresAt, now });
+    // After the update has locked the seats, so that staff cannot change the hall in between.
+    const seats = await priceSeats(tx, selection, now);
+    if (heldCount < seatIds.length) {
+      throw new ApiError(seatErrors.seatUnavailable, {
+        seatIds: await listSeatsOutsideHold(tx, { ...selection, holdId }),
+      });
+    }
+    if (activeHold) await endHold(tx, activeHold, now);
+
+    const totalKzt = seats.reduce((sum, seat) => sum + seat.priceKzt, 0);
     const hold = {
-      id: createId(),
+      id: holdId,
       userId,
       performanceId,
       seats,
@@ -143,20 +156,6 @@ export function createHold(
       expiresAt,
       endedAt: null,
     };
-
-    const heldCount = await markSeatsHeld(tx, {
-      ...selection,
-      holdId: hold.id,
-      userId,
-      expiresAt,
-      now,
-    });
-    if (heldCount < seatIds.length) {
-      throw new ApiError(seatErrors.seatUnavailable, {
-        seatIds: await listSeatsOutsideHold(tx, { ...selection, holdId: hold.id }),
-      });
-    }
-    if (activeHold) await endHold(tx, activeHold, now);
     await insertHold(tx).execute(hold);
     return hold;
   });

@@ -7,6 +7,7 @@ import { enqueueJobs } from "../../../jobs/defineJob.ts";
 import { formatVenueIso } from "../../../lib/format.ts";
 import { createId } from "../../../lib/ids.ts";
 import { recordAudit } from "../../audit/recordAudit.ts";
+import { getPerformanceDetails } from "../../catalog/performanceDetails.ts";
 import { ACTIVE_HOURS_AFTER_START } from "../../catalog/performances.ts";
 import { publishingErrors, publishingFieldMessages } from "../errors.ts";
 import { parseLocalTime } from "../localTime.ts";
@@ -54,6 +55,10 @@ export async function reschedulePerformance(
   // From then on, hall edits no longer protect its sold seats.
   if (author.now >= addHours(performance.startsAt, ACTIVE_HOURS_AFTER_START))
     throw new ApiError(publishingErrors.performanceOver);
+  // Otherwise an unpublished show would have valid future tickets.
+  const { show } = await getPerformanceDetails(tx, id);
+  if (!show.published && (await listPaidOrders(tx, id)).length > 0)
+    throw new ApiError(publishingErrors.showNotPublished);
 
   const { timeZone, startsAt: previousStartsAt } = performance;
   const startsAt = parseLocalTime(localStartsAt, timeZone);

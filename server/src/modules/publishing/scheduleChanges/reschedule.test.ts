@@ -8,6 +8,7 @@ import {
 } from "../../../../test/factories.ts";
 import { createAdminClient } from "../../../../test/publishing.ts";
 import { createPaidOrder, createPendingOrder, getTickets } from "../../../../test/purchases.ts";
+import { shows } from "../../../db/schema/catalog.ts";
 import { notifications } from "../../../db/schema/notifications.ts";
 
 function reschedule(admin, performance, localStartsAt = "2027-03-20T19:00") {
@@ -159,4 +160,14 @@ it("escapes markup in the title of an e-mail", async () => {
   const [email] = await deliverNotices(app);
   expect(email.html).toContain("&lt;i&gt;Hamlet");
   expect(email.html).not.toContain("<i>");
+});
+
+it("refuses to give an unpublished show valid future tickets", async () => {
+  const { app, admin } = await createAdminClient();
+  const { performance } = await createPaidOrder(app);
+  await app.db.update(shows).set({ published: false });
+
+  const response = await reschedule(admin, performance);
+
+  expect([response.status, response.body.code]).toEqual([409, "show_not_published"]);
 });
