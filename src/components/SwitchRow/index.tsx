@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Platform, StyleSheet, Switch, View } from "react-native";
+import { StyleSheet, Switch, View } from "react-native";
 import type { IconName } from "@/components/Icon";
 import ListRow from "@/components/ListRow";
 import Touchable from "@/components/Touchable";
@@ -32,7 +32,6 @@ export default function SwitchRow({
         thumbColor={colors.onAction}
         trackColor={{ true: colors.action, false: colors.borderStrong }}
         ios_backgroundColor={colors.borderStrong}
-        {...Platform.select({ web: { activeThumbColor: colors.onAction } })}
       />
     </View>
   );

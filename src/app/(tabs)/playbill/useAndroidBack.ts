@@ -4,8 +4,7 @@ import { BackHandler, Platform } from "react-native";
 
 /** While `isEnabled` on the focused screen, Android's back button calls `onBack` and does not navigate. */
 export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
-  // The browser preview has no BackHandler.
-  const isActive = useIsFocused() && isEnabled && Platform.OS !== "web";
+  const isActive = useIsFocused() && isEnabled && Platform.OS === "android";
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
