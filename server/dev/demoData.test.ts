@@ -10,15 +10,13 @@ const db = createDatabase(databaseUrl);
 
 beforeAll(async () => {
   await prepareDatabase(databaseUrl, { shouldSeed: false });
-  await db
-    .insert(staffMembers)
-    .values({
-      id: "1",
-      email: "a@example.kz",
-      name: "Aliya",
-      role: "admin",
-      createdAt: new Date(),
-    });
+  await db.insert(staffMembers).values({
+    id: "1",
+    email: "a@example.kz",
+    name: "Aliya",
+    role: "admin",
+    createdAt: new Date(),
+  });
 });
 
 afterAll(async () => {

@@ -36,19 +36,17 @@ export async function seedDiscussions(
 
   await db.insert(posts).values(rows);
   await db.insert(postAuthors).values(buildAuthors(rows));
-  await db
-    .insert(postReports)
-    .values(
-      rows
-        .filter(({ isReported }) => isReported)
-        .flatMap((post) =>
-          reporters.map(({ userId }) => ({
-            postId: post.id,
-            userId,
-            createdAt: addMinutes(post.createdAt, 15),
-          })),
-        ),
-    );
+  await db.insert(postReports).values(
+    rows
+      .filter(({ isReported }) => isReported)
+      .flatMap((post) =>
+        reporters.map(({ userId }) => ({
+          postId: post.id,
+          userId,
+          createdAt: addMinutes(post.createdAt, 15),
+        })),
+      ),
+  );
   return rows;
 }
 

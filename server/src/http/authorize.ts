@@ -11,7 +11,7 @@ async function authenticate(
   authorization: string | undefined,
 ): Promise<Caller> {
   const token = authorization?.match(/^Bearer (\S+)$/i)?.[1];
-  const claims = token ? await verifyToken(context, token) : null;
+  const claims = token ? verifyToken(context, token) : null;
   if (!claims) return {};
   return claims.audience === "staff"
     ? { staff: await findStaffSession(context.db, claims.sessionId) }

@@ -88,6 +88,20 @@ describe("cached reads", () => {
   });
 });
 
+describe("security headers", () => {
+  it.each(["/legal/terms", "/admin/"])("give %s a content security policy", async (path) => {
+    const app = await createTestApp();
+    expect((await app.request().get(path)).headers["content-security-policy"]).toContain(
+      "default-src 'self'",
+    );
+  });
+
+  it("stop a browser from reading JSON as a page", async () => {
+    const app = await createTestApp();
+    expect((await app.request().get("/shows")).headers["x-content-type-options"]).toBe("nosniff");
+  });
+});
+
 describe("failures", () => {
   it("returns 503 with Retry-After beyond the concurrency limit", async () => {
     const app = await createTestApp({ MAX_CONCURRENT_REQUESTS: "1" });

@@ -9,6 +9,7 @@ import { type ConcurrencyLimit, createConcurrencyLimit } from "./concurrencyLimi
 import type { RawResponse, Route } from "./defineRoute.ts";
 import { getRequestLocale } from "./locale.ts";
 import { createReadCache, type ReadCache, sendCachedResponse } from "./readCache.ts";
+import { createDocumentHeaders } from "./securityHeaders.ts";
 import { parseInput } from "./validation.ts";
 
 type RouterState = {
@@ -98,8 +99,12 @@ export function registerRoutes(app: Express, context: AppContext, routes: Route[
     limitConcurrency: createConcurrencyLimit(context.config.MAX_CONCURRENT_REQUESTS),
   };
   const compress = compression();
+  const setDocumentHeaders = createDocumentHeaders(context.config.PUBLIC_URL);
   for (const route of routes) {
-    if (route.isCached) app[route.method](route.path, createCachedHandler(route, state));
-    else app[route.method](route.path, compress, createHandler(route, state));
+    const handlers = route.isCached
+      ? [createCachedHandler(route, state)]
+      : [compress, createHandler(route, state)];
+    if ("contentType" in route.response) handlers.unshift(setDocumentHeaders);
+    app[route.method](route.path, ...handlers);
   }
 }

@@ -1,4 +1,4 @@
-import { decodeJwt } from "jose";
+import jwt from "jsonwebtoken";
 import { describe, expect, it, vi } from "vitest";
 import { createTestApp, type TestApp } from "../../../test/createTestApp.ts";
 import { createViewer } from "../../../test/factories.ts";
@@ -116,7 +116,7 @@ describe("POST /auth/verify", () => {
   it("returns a 90-day token and a new profile", async () => {
     const app = await createTestApp();
     const viewer = await signIn(app, email);
-    const { iat = 0, exp = 0 } = decodeJwt(viewer.token);
+    const { iat = 0, exp = 0 } = jwt.decode(viewer.token);
     expect((exp - iat) * 1000).toBe(90 * DAY_MS);
     expect(viewer).toMatchObject({ email, points: 0, badges: [], showNameInPosts: false });
   });

@@ -1,5 +1,6 @@
-import { createHmac, subtle, type webcrypto } from "node:crypto";
-import { errors, jwtVerify, SignJWT } from "jose";
+import { createHmac, createSecretKey, type KeyObject } from "node:crypto";
+import { getUnixTime } from "date-fns";
+import jwt from "jsonwebtoken";
 import type { Config } from "../../config.ts";
 import type { AppContext } from "../../context.ts";
 
@@ -7,55 +8,38 @@ export type Audience = "viewer" | "staff";
 
 type TokenContext = Pick<AppContext, "config" | "clock">;
 
-// jose imports a raw secret on every call, which costs more than the signature.
-const keyByConfig = new WeakMap<Config, Promise<webcrypto.CryptoKey>>();
-
-function getSigningKey(config: Config): Promise<webcrypto.CryptoKey> {
-  let key = keyByConfig.get(config);
-  if (!key) {
-    key = subtle.importKey(
-      "raw",
-      Buffer.from(config.JWT_SECRET),
-      { name: "HMAC", hash: "SHA-256" },
-      false,
-      ["sign", "verify"],
-    );
-    keyByConfig.set(config, key);
-  }
-  return key;
+// Given a string, jsonwebtoken first tries to parse it as an asymmetric key, which is slow.
+function getSigningKey(config: Config): KeyObject {
+  return createSecretKey(config.JWT_SECRET, "utf8");
 }
 
-export async function signToken(
+export function signToken(
   { config, clock }: TokenContext,
   claims: { audience: Audience; subjectId: string; sessionId: string; expiresAt: Date },
-): Promise<string> {
-  return new SignJWT({ sid: claims.sessionId })
-    .setProtectedHeader({ alg: "HS256" })
-    .setAudience(claims.audience)
-    .setSubject(claims.subjectId)
-    .setIssuedAt(clock.now())
-    .setExpirationTime(claims.expiresAt)
-    .sign(await getSigningKey(config));
+): string {
+  const payload = {
+    aud: claims.audience,
+    sub: claims.subjectId,
+    sid: claims.sessionId,
+    iat: getUnixTime(clock.now()),
+    exp: getUnixTime(claims.expiresAt),
+  };
+  return jwt.sign(payload, getSigningKey(config), { algorithm: "HS256" });
 }
 
 /** Returns null for a malformed, forged or expired token. */
-export async function verifyToken(
+export function verifyToken(
   { config, clock }: TokenContext,
   token: string,
-): Promise<{ audience: Audience; sessionId: string } | null> {
+): { audience: Audience; sessionId: string } | null {
   try {
-    const { payload } = await jwtVerify<{ aud: Audience; sid: string }>(
-      token,
-      await getSigningKey(config),
-      {
-        algorithms: ["HS256"],
-        currentDate: clock.now(),
-      },
-    );
-    return { audience: payload.aud, sessionId: payload.sid };
-  } catch (error) {
-    if (error instanceof errors.JOSEError) return null;
-    throw error;
+    const { aud, sid } = jwt.verify(token, getSigningKey(config), {
+      algorithms: ["HS256"],
+      clockTimestamp: getUnixTime(clock.now()),
+    }) as { aud: Audience; sid: string };
+    return { audience: aud, sessionId: sid };
+  } catch {
+    return null;
   }
 }
 

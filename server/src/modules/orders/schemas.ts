@@ -56,12 +56,10 @@ export const orderSchema = z
     failureReason: failureReasonSchema.nullable(),
     refundStatus: z.enum(["pending", "completed"]).nullable(),
     paymentUrl: z.string().meta({ description: "Empty when the order has no payment page." }),
-    paymentReturnUrls: z
-      .array(z.string())
-      .meta({
-        description:
-          "The payment page has finished when it opens a URL that starts with one of these.",
-      }),
+    paymentReturnUrls: z.array(z.string()).meta({
+      description:
+        "The payment page has finished when it opens a URL that starts with one of these.",
+    }),
     createdAt: timestampSchema,
     expiresAt: timestampSchema,
   })

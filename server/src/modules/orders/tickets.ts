@@ -21,13 +21,13 @@ import { orderErrors } from "./errors.ts";
 import { listOrderDetails, serializeOrderPerformance } from "./readOrders.ts";
 import type { Ticket } from "./schemas.ts";
 
+// Unordered: with `order by tickets.id`, MySQL may scan the whole table in that order.
 const selectTicketsOfViewer = defineStatement((db) =>
   db
     .select({ ticket: tickets })
     .from(orders)
     .innerJoin(tickets, eq(tickets.orderId, orders.id))
     .where(eq(orders.userId, sql.placeholder("userId")))
-    .orderBy(tickets.id)
     .prepare(),
 );
 
@@ -35,17 +35,15 @@ export async function issueTickets(
   tx: Transaction,
   order: Pick<OrderRow, "id" | "performanceId" | "seats">,
 ): Promise<void> {
-  await tx
-    .insert(tickets)
-    .values(
-      order.seats.map((seat) => ({
-        ...seat,
-        ...createTicketCodes(),
-        id: createId(),
-        orderId: order.id,
-        performanceId: order.performanceId,
-      })),
-    );
+  await tx.insert(tickets).values(
+    order.seats.map((seat) => ({
+      ...seat,
+      ...createTicketCodes(),
+      id: createId(),
+      orderId: order.id,
+      performanceId: order.performanceId,
+    })),
+  );
 }
 
 export function listTicketsOfOrder(db: Queryable, orderId: string): Promise<TicketRow[]> {
@@ -63,6 +61,7 @@ export async function listTickets(
   locale: Locale,
 ): Promise<Ticket[]> {
   const rows = await selectTicketsOfViewer(db).execute({ userId });
+  rows.sort((left, right) => (left.ticket.id < right.ticket.id ? -1 : 1));
   const detailsByOrderId = new Map(
     (await listOrderDetails(db, userId)).map((details) => [details.order.id, details]),
   );
@@ -95,14 +94,12 @@ export async function replaceTicketCodes(
     const { ticket } = requireFound(row);
     if (!isTicketAdmissible(ticket)) throw new ApiError(orderErrors.ticketNotValid);
 
-    await tx
-      .insert(replacedTicketCodes)
-      .values({
-        qrPayload: ticket.qrPayload,
-        code: ticket.code,
-        ticketId,
-        replacedAt: clock.now(),
-      });
+    await tx.insert(replacedTicketCodes).values({
+      qrPayload: ticket.qrPayload,
+      code: ticket.code,
+      ticketId,
+      replacedAt: clock.now(),
+    });
     await tx.update(tickets).set(createTicketCodes()).where(eq(tickets.id, ticketId));
   });
 }

@@ -56,24 +56,33 @@ const upsertTotal = defineStatement((db) =>
     .prepare(),
 );
 
+function getContribution(
+  vote: VoteRow | undefined,
+  cityId: string,
+): { score: number; wantCount: number } {
+  if (vote?.cityId !== cityId) return { score: 0, wantCount: 0 };
+  return { score: WEIGHT_BY_LEVEL[vote.level], wantCount: vote.level === "want" ? 1 : 0 };
+}
+
 async function updateTotals(
   tx: Transaction,
   removedVote: VoteRow | undefined,
   addedVote: VoteRow | undefined,
 ): Promise<void> {
   const shard = randomInt(SHARD_COUNT);
-  const changes = [
-    ...(removedVote ? [{ ...removedVote, sign: -1 }] : []),
-    ...(addedVote ? [{ ...addedVote, sign: 1 }] : []),
-    // One lock order, so that votes moving between two cities do not deadlock.
-  ].sort((left, right) => left.cityId.localeCompare(right.cityId));
-  for (const { showId, cityId, level, sign } of changes) {
+  const changedVotes = [removedVote, addedVote].filter((vote) => vote !== undefined);
+  // One lock order, so that votes moving between two cities do not deadlock.
+  for (const cityId of new Set(changedVotes.map((vote) => vote.cityId).sort())) {
+    const [before, after] = [
+      getContribution(removedVote, cityId),
+      getContribution(addedVote, cityId),
+    ];
     await upsertTotal(tx).execute({
-      showId,
+      showId: changedVotes[0]?.showId,
       cityId,
       shard,
-      score: sign * WEIGHT_BY_LEVEL[level],
-      wantCount: level === "want" ? sign : 0,
+      score: after.score - before.score,
+      wantCount: after.wantCount - before.wantCount,
     });
   }
 }
