@@ -8,6 +8,6 @@ export default defineConfig({
     { name: "@hey-api/client-axios", throwOnError: true },
     "@hey-api/typescript",
     "@hey-api/sdk",
-    "@tanstack/react-query",
+    { name: "@tanstack/react-query", mutationOptions: false },
   ],
 });

@@ -1,10 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
-import { BackHandler, Platform } from "react-native";
+import { BackHandler } from "react-native";
 
 /** While `isEnabled` on the focused screen, Android's back button calls `onBack` and does not navigate. */
 export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
-  const isActive = useIsFocused() && isEnabled && Platform.OS === "android";
+  const isActive = useIsFocused() && isEnabled;
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
