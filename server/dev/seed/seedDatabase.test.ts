@@ -76,7 +76,7 @@ describe("catalog", () => {
   it("has halls of about 200, 800 and 1,500 seats", async () => {
     expect(
       await selectValues(
-        sql`select round(count(*), -2) as size from hall_seats group by hall_id order by size`,
+        sql`select cast(round(count(*), -2) as signed) as size from hall_seats group by hall_id order by size`,
       ),
     ).toEqual([200, 800, 1500]);
   });
