@@ -4,6 +4,8 @@ import { createHallLayout, type HallLayout, type Point } from "@/lib/seats/hallL
 import type { Api } from "./api";
 import { findFreeSeatIds } from "./purchases";
 
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
 type Box = { x: number; y: number; width: number; height: number };
 
 export type SeatMap = { layout: HallLayout; freeSeats: HallSeat[] };
@@ -36,6 +38,11 @@ export async function tapSeat(page: Page, layout: HallLayout, seat: HallSeat): P
   await page.touchscreen.tap(x, y);
 }
 
+/** Until the interval has passed, a tap on the same point is the second half of a double tap. */
+export function waitForDoubleTapTimeout(page: Page): Promise<void> {
+  return page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+}
+
 /** On the fitted map, zooms to the `count` free seats nearest to the hall's centre and taps each. */
 export async function selectSeats(
   page: Page,
@@ -55,6 +62,7 @@ export async function selectSeats(
 
   await tapSeat(page, layout, centralSeat);
   await expect(page.getByTestId(`seat-number-${centralSeat.seatId}`)).toBeVisible();
+  await waitForDoubleTapTimeout(page);
   for (const seat of seats) await tapSeat(page, layout, seat);
   return seats;
 }
