@@ -45,7 +45,12 @@ await runCommand(async () => {
       shouldSeed: values.database === "seeded",
       port: 0,
       publicHost: LOOPBACK_HOST,
-      environment: { SIGN_IN_CODES_PER_IP_HOUR: "100000", DATABASE_POOL_SIZE: "5" },
+      environment: {
+        SIGN_IN_CODES_PER_IP_HOUR: "100000",
+        DATABASE_POOL_SIZE: "5",
+        // A test reads the free seats straight after it buys some.
+        READ_CACHE_MS: "0",
+      },
       adminDirectory: values["admin-directory"],
     });
     const control = await startHttpServer(0, LOOPBACK_HOST);
