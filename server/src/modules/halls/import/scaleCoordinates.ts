@@ -1,3 +1,4 @@
+import { getMedian } from "../../../lib/statistics.ts";
 import { getBounds, ROW_PITCH, SEAT_PITCH, type Point } from "../plan/geometry.ts";
 import { groupBy } from "../plan/groupBy.ts";
 import type { PlannedSeat } from "../plan/plannedSeat.ts";
@@ -56,9 +57,4 @@ function getPairs<T>(items: T[]): [T, T][] {
     const next = items[index + 1];
     return next === undefined ? [] : [[item, next]];
   });
-}
-
-/** The lower median: of a seat step and an aisle, the seat step. */
-function getMedian(values: number[]): number | undefined {
-  return values.toSorted((a, b) => a - b)[Math.floor((values.length - 1) / 2)];
 }
