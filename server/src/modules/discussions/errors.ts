@@ -10,6 +10,15 @@ export const discussionErrors = {
       en: "Links and e-mail addresses aren't allowed in discussions.",
     },
   },
+  containsProfanity: {
+    status: 400,
+    code: "post_contains_profanity",
+    messages: {
+      kk: "Талқылауда балағат сөз жазуға болмайды. Мәтінді өзгертіңіз.",
+      ru: "В обсуждениях нельзя использовать брань. Измените текст.",
+      en: "Offensive words aren't allowed in discussions. Please reword your post.",
+    },
+  },
   cooldown: {
     status: 429,
     code: "post_cooldown",

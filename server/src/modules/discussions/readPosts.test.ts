@@ -83,7 +83,7 @@ describe("author label", () => {
     expect((await getPostPage(app, showId)).items).toMatchObject([{ authorLabel: "Aida" }]);
   });
 
-  it.each(["", "tickets.kz", "aida@example.kz"])(
+  it.each(["", "tickets.kz", "aida@example.kz", "Fuck you"])(
     "stays anonymous for the name %j",
     async (displayName) => {
       const app = await createTestApp();

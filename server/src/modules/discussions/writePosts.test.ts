@@ -45,6 +45,12 @@ describe("text", () => {
     expect((await sendPost("see t.me/x").expect(400)).body.code).toBe("post_contains_link");
     await sendPost().expect(201);
   });
+
+  it("rejects profanity", async () => {
+    const { sendPost } = await createPostingContext();
+    const response = await sendPost("What a fucking mess").expect(400);
+    expect(response.body.code).toBe("post_contains_profanity");
+  });
 });
 
 describe("cooldown", () => {

@@ -11,6 +11,7 @@ import { getPublishedShow } from "../catalog/shows.ts";
 import { lockOwnProfile } from "../profiles/profiles.ts";
 import { addPoints } from "../rewards/points.ts";
 import { containsLink } from "./containsLink.ts";
+import { containsProfanity } from "./containsProfanity.ts";
 import { discussionErrors } from "./errors.ts";
 import { getPostAuthor, updatePostAuthor } from "./postAuthors.ts";
 import { type PostRow, serializePost } from "./readPosts.ts";
@@ -42,6 +43,7 @@ export async function createPost(
 ): Promise<Post> {
   const { id, text, showId, userId, locale } = input;
   if (containsLink(text)) throw new ApiError(discussionErrors.containsLink);
+  if (containsProfanity(text)) throw new ApiError(discussionErrors.containsProfanity);
 
   return runTransaction(db, async (tx) => {
     const profile = await lockOwnProfile(tx, userId);
