@@ -2,7 +2,7 @@ import { arrangeTiers, type PlacedSection, type Tier } from "../plan/arrangeTier
 import { getBounds, SECTION_GAP_X, SECTION_GAP_Y } from "../plan/geometry.ts";
 import { groupBy } from "../plan/groupBy.ts";
 import type { PlannedSeat } from "../plan/plannedSeat.ts";
-import { findMaximum } from "./detectColumns.ts";
+import { findMaximum } from "./findMaximum.ts";
 import { parseRowNumber } from "./layOutRows.ts";
 import { parseSectionName, type SectionHints } from "./sectionNames.ts";
 

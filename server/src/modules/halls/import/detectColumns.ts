@@ -1,3 +1,4 @@
+import { findMaximum } from "./findMaximum.ts";
 import { countFilledCells, type TableRecord } from "./table.ts";
 
 export const COLUMN_FIELDS = [
@@ -64,12 +65,6 @@ export function detectColumns(records: TableRecord[]): TableLayout {
 
 export function countFields(mapping: ColumnMapping): number {
   return Object.keys(mapping).length;
-}
-
-/** Returns the first item with the highest score. */
-export function findMaximum<T>(items: readonly T[], getScore: (item: T) => number): T | undefined {
-  const scores = items.map(getScore);
-  return items[scores.indexOf(Math.max(...scores))];
 }
 
 function normalizeHeader(header: string): string {

@@ -43,10 +43,6 @@ describe("importHall with a CSV file", () => {
     ["decimal zeros", (text) => text.replace("1;1;3", "1,0;1.00;03")],
     ["upper-case English headers", (text) => text.replace(/.*/, "SECTION;ROW;FROM;TO;ZONE")],
     ["Kazakh headers", (text) => text.replace(/.*/, "Бөлім;Қатар;Бірінші орын;Соңғы орын;Аймақ")],
-    [
-      "English headers in windows-1251",
-      (text) => iconv.encode(text.replace(/.*/, "section;row;start;end;zone"), "windows-1251"),
-    ],
   ])("reads the same hall from a file with %s", async (_name, transform) => {
     const expected = await importLines(RANGE_LINES);
 
@@ -134,6 +130,21 @@ describe("importHall with an invalid file", () => {
       issues: [{ code: "duplicate_seat", firstLine: 3, line: 4, row: "1", label: "2" }],
     });
   });
+
+  it.each([
+    ["windows-1251", "row,seat\n1,8а", "1,8\uFFFD"],
+    ["windows-1252", "section,row,seat\nSüd,1,1", "S\uFFFDd,1,1"],
+  ])(
+    "asks for the encoding of a %s file that is too short to detect",
+    async (name, text, value) => {
+      const result = await importHall(iconv.encode(text, name));
+
+      expect(result).toMatchObject({
+        encoding: "UTF-8",
+        issues: [{ code: "corrupt_text", value }],
+      });
+    },
+  );
 
   it("counts titles and empty lines in line numbers", async () => {
     const { issues } = await importLines(["Hall", "", "row,seat", "1,1", "", ",2", "1,"]);

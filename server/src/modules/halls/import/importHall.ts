@@ -3,16 +3,17 @@ import { decodeText, detectEncoding, type Encoding } from "./decodeText.ts";
 import {
   countFields,
   detectColumns,
-  findMaximum,
   type ColumnMapping,
   type TableLayout,
 } from "./detectColumns.ts";
+import { findMaximum } from "./findMaximum.ts";
 import { ImportError, type ImportIssue } from "./importIssue.ts";
 import { parsePretixPlan } from "./parsePretixPlan.ts";
 import { parseRecords } from "./parseRecords.ts";
 import { positionSeats } from "./positionSeats.ts";
 import { readCsv } from "./readCsv.ts";
 import { readXlsx } from "./readXlsx.ts";
+import type { SourceSeat } from "./sourceSeat.ts";
 import type { TableRecord } from "./table.ts";
 import { validateSeats } from "./validateSeats.ts";
 
@@ -50,14 +51,14 @@ export async function importHall(
   if (isZipArchive) {
     return catchIssues(async () => importTable(await readXlsx(bytes), options.mapping));
   }
-  const encoding = options.encoding ?? detectEncoding(bytes);
-  const text = decodeText(bytes, encoding);
-  const result = await catchIssues(() =>
-    /^\s*(\{|\[\s*[{\]])/.test(text)
-      ? createSuccess(positionSeats(validateSeats(parsePretixPlan(text))))
-      : importTable([readCsv(text)], options.mapping),
-  );
+  const encoding = options.encoding ?? detectEncoding(bytes) ?? "UTF-8";
+  const result = await catchIssues(() => importText(decodeText(bytes, encoding), options.mapping));
   return { ...result, encoding };
+}
+
+async function importText(text: string, mapping?: ColumnMapping): Promise<ImportResult> {
+  const isJson = /^\s*(\{|\[\s*[{\]])/.test(text);
+  return isJson ? importSeats(parsePretixPlan(text)) : importTable([readCsv(text)], mapping);
 }
 
 /** Imports the sheet with the most recognised headers. */
@@ -70,9 +71,7 @@ async function importTable(
   if (!layout) return createFailure([{ code: "no_seats" }]);
 
   const mapping = override ?? layout.mapping;
-  const result = await catchIssues(() =>
-    createSuccess(positionSeats(validateSeats(parseRecords(layout.dataRecords, mapping)))),
-  );
+  const result = await catchIssues(() => importSeats(parseRecords(layout.dataRecords, mapping)));
   const table = { columns: summarizeColumns(layout), mapping };
   // Seats that repeat in a table without a section column belong to different sections.
   const needsSectionColumn =
@@ -106,8 +105,8 @@ async function catchIssues(run: () => ImportResult | Promise<ImportResult>): Pro
   }
 }
 
-function createSuccess(seats: PlannedSeat[]): ImportResult {
-  return { seats, issues: [], issueCount: 0 };
+function importSeats(sourceSeats: SourceSeat[]): ImportResult {
+  return { seats: positionSeats(validateSeats(sourceSeats)), issues: [], issueCount: 0 };
 }
 
 function createFailure(issues: ImportIssue[]): ImportResult {

@@ -6,7 +6,6 @@ const DELIMITER_SAMPLE_LENGTH = 16 * 1024;
 const MAX_LINE_COUNT = 100_000;
 
 export function readCsv(text: string): TableRecord[] {
-  if (text.includes("\0")) throw new ImportError([{ code: "unreadable_file" }]);
   // Excel can append up to a million lines that hold only separators.
   const contentLength = text.search(/[^\s,;][\s,;]*$/) + 1;
   const normalizedText = text.slice(0, contentLength).replace(/\r\n?/g, "\n");

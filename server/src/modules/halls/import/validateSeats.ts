@@ -1,12 +1,12 @@
 import { groupBy } from "../plan/groupBy.ts";
 import { getSeatKey, MAX_NAME_LENGTH } from "../plan/plannedSeat.ts";
-import { findMaximum } from "./detectColumns.ts";
+import { findMaximum } from "./findMaximum.ts";
 import { ImportError, throwIfIssues, type ImportIssue } from "./importIssue.ts";
 import type { SourceSeat } from "./sourceSeat.ts";
 
 const CYRILLIC_HOMOGLYPHS = "авсенкмортх";
 const LATIN_HOMOGLYPHS = "abcehkmoptx";
-// U+FFFD marks a wrong encoding. Excel writes "?" for Kazakh letters that windows-1251 lacks.
+// U+FFFD marks text pasted in a wrong encoding. Excel writes "?" for Kazakh letters in windows-1251.
 const CORRUPT_TEXT_PATTERN = /\uFFFD|\?\p{L}|\?\?/u;
 const FORMULA_ERROR_PATTERN = /^#(N\/A|Н\/Д|\S+[!?])$/;
 

@@ -27,7 +27,7 @@ const en = {
     missing_value: "“%{field}” is empty.",
     value_too_long: "“%{field}” is longer than 64 characters: %{value}…",
     corrupt_text:
-      "“%{value}” has lost letters. Choose another text encoding, or save the file as XLSX.",
+      "“%{value}” has lost letters. Choose another text encoding (Excel usually saves in Windows-1251), or save the file as XLSX.",
     formula_error: "“%{field}” holds the formula error %{value}.",
     invalid_seat: "“%{value}” isn't a seat. Write it like 12, 8a or 1-20.",
     invalid_number: "“%{field}” needs a number, not “%{value}”.",
@@ -65,7 +65,7 @@ const ru: typeof en = {
     missing_value: "Не заполнено поле «%{field}».",
     value_too_long: "Поле «%{field}» длиннее 64 символов: %{value}…",
     corrupt_text:
-      "В «%{value}» потеряны буквы. Выберите другую кодировку или сохраните файл как XLSX.",
+      "В «%{value}» потеряны буквы. Выберите другую кодировку (Excel обычно сохраняет в Windows-1251) или сохраните файл как XLSX.",
     formula_error: "В поле «%{field}» ошибка формулы %{value}.",
     invalid_seat: "«%{value}» не похоже на место. Пишите так: 12, 8а или 1-20.",
     invalid_number: "В поле «%{field}» нужно число, а не «%{value}».",
