@@ -1,6 +1,11 @@
 import { expect, type Page } from "@playwright/test";
 import { openFirstOrder, test } from "./support/ticketFixtures";
-import { checkIn, decodeQrCode, openSharedDocument, scanVisibleTicket } from "./support/tickets";
+import {
+  checkInTicket,
+  decodeQrCode,
+  openSharedDocument,
+  scanVisibleTicket,
+} from "./support/tickets";
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -68,7 +73,9 @@ test("a PDF shared offline is one page whose QR code is accepted at check-in", a
   expect(pdfSource.match(/\/Type \/Page\b/g)).toHaveLength(1);
   expect(pdfSource).toMatch(/\/BaseFont \/\w+\+Onest/);
   const input = decodeQrCode(await documentPage.screenshot());
-  expect(await checkIn(api, { token, performanceId: order.performanceId, input })).toBe("accepted");
+  expect(await checkInTicket(api, { token, performanceId: order.performanceId, input })).toBe(
+    "accepted",
+  );
 });
 
 test("after Replace QR code, check-in accepts only the new code", async ({
@@ -87,8 +94,8 @@ test("after Replace QR code, check-in accepts only the new code", async ({
   await expect(page.getByText("The ticket has a new QR code")).toBeVisible();
   await expect(page.getByText("Replace the QR code?")).toBeHidden();
   const newPayload = await scanVisibleTicket(page);
-  expect(await checkIn(api, { ...scan, input: oldPayload })).toBe("replaced");
-  expect(await checkIn(api, { ...scan, input: newPayload })).toBe("accepted");
+  expect(await checkInTicket(api, { ...scan, input: oldPayload })).toBe("replaced");
+  expect(await checkInTicket(api, { ...scan, input: newPayload })).toBe("accepted");
 });
 
 test.describe("on a phone in Moscow time", () => {

@@ -1,8 +1,8 @@
-import { randomUUID } from "node:crypto";
 import { expect } from "@playwright/test";
 import type { Ticket, Vote } from "@/lib/api/generated/types.gen";
 import { createEmailAddress } from "./support/accounts";
 import { test } from "./support/fixtures";
+import { checkInTicket } from "./support/tickets";
 
 test("acceptance 3: a guest's Want opens sign-in and is saved at weight 1", async ({
   page,
@@ -42,10 +42,8 @@ test("acceptance 9: a scan gives Attended, 30 points and a post-show prompt", as
   await expect(page.getByText("25 points")).toBeVisible();
 
   const [ticket] = await api.list<Ticket>("/me/tickets", { token: viewer.token });
-  await api.post("/staff/check-ins", {
-    token: (await signInStaff("scanner")).token,
-    body: { id: randomUUID(), performanceId, input: ticket?.qrPayload, entrance: "Main" },
-  });
+  const { token } = await signInStaff("scanner");
+  await checkInTicket(api, { token, performanceId, input: ticket?.qrPayload });
   await page.reload();
   await page.getByRole("tab", { name: "Cabinet" }).tap();
 

@@ -1,12 +1,10 @@
 import { expect, type Locator, type Page } from "@playwright/test";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/app/(purchase)/seatMap/camera";
 import type { Hall, HallSeat, Performance } from "@/lib/api/generated/types.gen";
-import { createHallLayout, type HallLayout, type Point } from "@/lib/seats/hallLayout";
+import { getDistance, type Point, type Region } from "@/lib/seats/geometry";
+import { createHallLayout, type HallLayout } from "@/lib/seats/hallLayout";
 import type { Api } from "./api";
 import { findFreeSeatIds } from "./purchases";
-
-const DOUBLE_TAP_INTERVAL_MS = 300;
-
-type Box = { x: number; y: number; width: number; height: number };
 
 export type SeatMap = { layout: HallLayout; freeSeats: HallSeat[] };
 
@@ -19,7 +17,7 @@ export async function loadSeatMap(api: Api, performanceId: string): Promise<Seat
 }
 
 /** Where the whole hall is on the page, once the camera has stopped. */
-export async function getHallBox(page: Page): Promise<Box> {
+export async function getHallBox(page: Page): Promise<Region> {
   const hall = page.getByTestId("hall");
   await (await hall.elementHandle())?.waitForElementState("stable");
   const box = await hall.boundingBox();
@@ -33,7 +31,7 @@ export async function getSeatPoint(page: Page, layout: HallLayout, seat: HallSea
   return { x: box.x + seat.x * scale, y: box.y + seat.y * scale };
 }
 
-export async function tapSeat(page: Page, layout: HallLayout, seat: HallSeat): Promise<void> {
+async function tapSeat(page: Page, layout: HallLayout, seat: HallSeat): Promise<void> {
   const { x, y } = await getSeatPoint(page, layout, seat);
   await page.touchscreen.tap(x, y);
 }
@@ -52,10 +50,7 @@ export async function selectSeats(
   const sortByDistance = (point: Point): HallSeat[] =>
     freeSeats
       .filter((seat) => !seat.isWheelchairSpace)
-      .sort(
-        (a, b) =>
-          Math.hypot(a.x - point.x, a.y - point.y) - Math.hypot(b.x - point.x, b.y - point.y),
-      );
+      .sort((first, second) => getDistance(first, point) - getDistance(second, point));
   const [centralSeat] = sortByDistance({ x: layout.width / 2, y: layout.height / 2 });
   if (!centralSeat) throw new Error("The performance has no free seat");
   const seats = sortByDistance(centralSeat).slice(0, count);

@@ -1,4 +1,5 @@
 import type { Hall, Order, Performance } from "@/lib/api/generated/types.gen";
+import { MAX_SEATS_PER_ORDER } from "@/lib/seats/seatOffer";
 import type { Viewer } from "./accounts";
 import type { Api } from "./api";
 
@@ -13,7 +14,6 @@ export type PaymentOptions = { outcome?: "success" | "decline"; callback?: "deli
 
 /** Beyond the 72-hour refund deadline, with a day to spare. */
 const MIN_LEAD_TIME_MS = 4 * 24 * 60 * 60 * 1000;
-const MAX_SEATS_PER_ORDER = 6;
 
 export async function findFreeSeatIds(api: Api, performance: Performance): Promise<string[]> {
   const hall = await api.get<Hall>(`/halls/${performance.hallId}`);
@@ -41,13 +41,8 @@ export async function findPerformance(
   throw new Error(`No performance on sale: showId=${showId}, cityId=${cityId}`);
 }
 
-async function getPerformance(api: Api, performanceId?: string): Promise<Performance> {
-  if (!performanceId) return findPerformance(api);
-  const performance = (await api.list<Performance>("/performances")).find(
-    ({ id }) => id === performanceId,
-  );
-  if (!performance) throw new Error(`Performance not found: performanceId=${performanceId}`);
-  return performance;
+function getPerformance(api: Api, performanceId?: string): Promise<Performance> {
+  return performanceId ? api.get(`/performances/${performanceId}`) : findPerformance(api);
 }
 
 /** Holds seats and returns their unpaid order. */

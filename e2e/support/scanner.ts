@@ -1,9 +1,9 @@
-import { randomUUID } from "node:crypto";
 import { expect, type Page } from "@playwright/test";
 import type { Ticket } from "@/lib/api/generated/types.gen";
 import type { StaffSession, Viewer } from "./accounts";
 import type { Api } from "./api";
 import { openAdmin } from "./browserSessions";
+import { checkInTicket } from "./tickets";
 
 export const SCANNER_PATH = "/admin/scanner/";
 
@@ -38,10 +38,9 @@ export function admitAtEntrance(
   { token }: StaffSession,
   ticket: Ticket,
   entrance: string,
-): Promise<void> {
+): Promise<string> {
   const { qrPayload: input, performance } = ticket;
-  const body = { id: randomUUID(), performanceId: performance.id, input, entrance };
-  return api.post("/staff/check-ins", { token, body });
+  return checkInTicket(api, { token, performanceId: performance.id, input, entrance });
 }
 
 export function listTickets(api: Api, { token }: Viewer): Promise<Ticket[]> {

@@ -24,11 +24,14 @@ export async function scanVisibleTicket(page: Page): Promise<string | undefined>
   return payload;
 }
 
-export async function checkIn(
+type Scan = { token: string; performanceId: string; input?: string; entrance?: string };
+
+/** Returns the scan's result, such as "accepted". */
+export async function checkInTicket(
   api: Api,
-  { token, performanceId, input }: { token: string; performanceId: string; input?: string },
+  { token, entrance = "Main", ...scan }: Scan,
 ): Promise<string> {
-  const body = { id: randomUUID(), performanceId, input, entrance: "Main" };
+  const body = { id: randomUUID(), entrance, ...scan };
   return (await api.post<{ result: string }>("/staff/check-ins", { token, body })).result;
 }
 

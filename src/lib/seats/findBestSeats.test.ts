@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 import { findBestSeats, getSeatCost } from "./findBestSeats";
-import { createHallLayout, getDistance } from "./hallLayout";
+import { getDistance } from "./geometry";
+import { createHallLayout } from "./hallLayout";
 import { createSeatOffer } from "./seatOffer";
 
 const priceByZone = { A: 9000, B: 5000 };

@@ -1,5 +1,6 @@
 import type { HallSeat } from "@/lib/api/generated/types.gen";
-import { getDistance, type HallLayout } from "./hallLayout";
+import { getDistance } from "./geometry";
+import type { HallLayout } from "./hallLayout";
 import type { SeatOffer } from "./seatOffer";
 
 /** A step sideways costs more than a step back. */

@@ -1,4 +1,13 @@
 import type { HallSeat } from "@/lib/api/generated/types.gen";
+import {
+  containsPoint,
+  expandRegion,
+  getBoundingRegion,
+  getDistance,
+  type Point,
+  type Region,
+  type Size,
+} from "./geometry";
 
 // Hall units: neighbouring seats are about 30 apart, an aisle leaves at least 54, and y grows away
 // from the stage.
@@ -10,10 +19,6 @@ const MIN_MARGIN = 56;
 const MARGIN_SHARE = 0.07;
 const MIN_STAGE_DEPTH = 130;
 const STAGE_DEPTH_SHARE = 0.17;
-
-export type Point = { x: number; y: number };
-export type Size = { width: number; height: number };
-export type Region = Point & Size;
 
 export type HallRow = {
   key: string;
@@ -38,55 +43,6 @@ export type HallLayout = Size & {
   /** The space above the first seat, for the stage and the first section label. */
   stageDepth: number;
 };
-
-export function getDistance(first: Point, second: Point): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
-
-export function getBoundingRegion(points: Point[]): Region {
-  let { x: minX, y: minY } = points[0] ?? { x: 0, y: 0 };
-  let maxX = minX;
-  let maxY = minY;
-  for (const { x, y } of points) {
-    minX = Math.min(minX, x);
-    maxX = Math.max(maxX, x);
-    minY = Math.min(minY, y);
-    maxY = Math.max(maxY, y);
-  }
-  return { x: minX, y: minY, width: maxX - minX, height: maxY - minY };
-}
-
-export function getCenter(region: Region): Point {
-  return { x: region.x + region.width / 2, y: region.y + region.height / 2 };
-}
-
-export function expandRegion(
-  { x, y, width, height }: Region,
-  marginX: number,
-  marginY = marginX,
-): Region {
-  return {
-    x: x - marginX,
-    y: y - marginY,
-    width: width + 2 * marginX,
-    height: height + 2 * marginY,
-  };
-}
-
-export function containsPoint(region: Region, { x, y }: Point): boolean {
-  return (
-    x >= region.x && x <= region.x + region.width && y >= region.y && y <= region.y + region.height
-  );
-}
-
-export function intersectsRegion(first: Region, second: Region): boolean {
-  return (
-    first.x <= second.x + second.width &&
-    second.x <= first.x + first.width &&
-    first.y <= second.y + second.height &&
-    second.y <= first.y + first.height
-  );
-}
 
 /** Hermes has no `Map.groupBy`. */
 function groupSeats(seats: HallSeat[], field: "section" | "row"): [string, HallSeat[]][] {

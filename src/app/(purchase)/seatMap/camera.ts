@@ -1,4 +1,4 @@
-import type { Point, Region, Size } from "@/lib/seats/hallLayout";
+import type { Point, Region, Size } from "@/lib/seats/geometry";
 
 /** A hall point `p` is drawn at `(x, y) + p * scale` in the viewport. */
 export type Camera = Point & { scale: number };
@@ -8,6 +8,8 @@ export const MIN_SELECTABLE_SCALE = 0.85;
 /** Seats are 44 pt apart. */
 export const TAP_ZOOM_SCALE = 44 / 30;
 export const MAX_SCALE = 2.4;
+/** Two taps within this time zoom the camera. */
+export const DOUBLE_TAP_INTERVAL_MS = 300;
 
 export function getFitScale(hall: Size, viewport: Size): number {
   "worklet";

@@ -3,12 +3,14 @@ import {
   expandRegion,
   getCenter,
   intersectsRegion,
+  type Point,
+  type Region,
+} from "@/lib/seats/geometry";
+import {
   SEAT_PITCH,
   type HallLayout,
   type HallRow,
   type HallSection,
-  type Point,
-  type Region,
 } from "@/lib/seats/hallLayout";
 import { MIN_SELECTABLE_SCALE } from "./camera";
 import { SEAT_DIAMETER } from "./seatPaths";

@@ -1,5 +1,6 @@
 import type { HallSeat } from "@/lib/api/generated/types.gen";
-import type { HallLayout, Point } from "@/lib/seats/hallLayout";
+import type { Point } from "@/lib/seats/geometry";
+import type { HallLayout } from "@/lib/seats/hallLayout";
 import type { SeatOffer } from "@/lib/seats/seatOffer";
 
 export const SEAT_DIAMETER = 25;

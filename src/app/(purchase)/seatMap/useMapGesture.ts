@@ -1,11 +1,12 @@
 import { Gesture, type SimultaneousGesture } from "react-native-gesture-handler";
 import { useSharedValue, withDecay } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import type { Point, Size } from "@/lib/seats/hallLayout";
+import type { Point, Size } from "@/lib/seats/geometry";
 import {
   createCamera,
   createCenteredCamera,
   createFitCamera,
+  DOUBLE_TAP_INTERVAL_MS,
   getOffsetRange,
   MIN_SELECTABLE_SCALE,
   TAP_ZOOM_SCALE,
@@ -13,7 +14,6 @@ import {
 } from "./camera";
 import type { CameraControl } from "./useCamera";
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
 const MAX_TAP_MOVEMENT = 12;
 const PAN_DECELERATION = 0.992;
 

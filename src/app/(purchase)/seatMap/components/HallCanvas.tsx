@@ -9,14 +9,12 @@ import { useTheme } from "@/hooks/useTheme";
 import type { HallSeat } from "@/lib/api/generated/types.gen";
 import {
   expandRegion,
-  findSeatAt,
   getBoundingRegion,
   getCenter,
-  SEAT_PITCH,
-  type HallLayout,
   type Point,
   type Size,
-} from "@/lib/seats/hallLayout";
+} from "@/lib/seats/geometry";
+import { findSeatAt, SEAT_PITCH, type HallLayout } from "@/lib/seats/hallLayout";
 import type { SeatOffer } from "@/lib/seats/seatOffer";
 import {
   createCenteredCamera,

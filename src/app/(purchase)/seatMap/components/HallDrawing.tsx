@@ -2,13 +2,8 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Path } from "react-native-svg";
 import { useTheme } from "@/hooks/useTheme";
-import {
-  containsPoint,
-  expandRegion,
-  SEAT_PITCH,
-  type HallLayout,
-  type Size,
-} from "@/lib/seats/hallLayout";
+import { containsPoint, expandRegion, type Size } from "@/lib/seats/geometry";
+import { SEAT_PITCH, type HallLayout } from "@/lib/seats/hallLayout";
 import type { SeatOffer } from "@/lib/seats/seatOffer";
 import { getVisibleRegion, MIN_SELECTABLE_SCALE, type Camera } from "../camera";
 import { createHallLabels } from "../hallLabels";

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
-import type { Region } from "@/lib/seats/hallLayout";
+import type { Region } from "@/lib/seats/geometry";
 
 type Props = {
   region: Region;

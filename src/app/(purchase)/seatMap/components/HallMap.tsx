@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import type { Size } from "@/lib/seats/hallLayout";
+import type { Size } from "@/lib/seats/geometry";
 import HallCanvas, { type HallCanvasProps } from "./HallCanvas";
 
 /** Measures the viewport first, so the hall is drawn once, already fitted. */
