@@ -15,7 +15,7 @@ import { getErrorMessage } from "../api/ApiError.ts";
 
 const MAX_REASON_LENGTH = 500;
 
-type Props = {
+export type ConfirmDialogProps = {
   title: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -39,7 +39,7 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
   children,
-}: Props): ReactElement {
+}: ConfirmDialogProps): ReactElement {
   const translate = useTranslate();
   const [reason, setReason] = useState("");
   const confirmation = useMutation({

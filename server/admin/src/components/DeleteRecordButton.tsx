@@ -1,5 +1,4 @@
-import { Button } from "@mui/material";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import {
   useDelete,
   useNotify,
@@ -8,7 +7,7 @@ import {
   useResourceContext,
   useTranslate,
 } from "react-admin";
-import { ConfirmDialog } from "./ConfirmDialog.tsx";
+import { ConfirmButton } from "./ConfirmButton.tsx";
 
 type Props = { confirmTitle: string };
 
@@ -20,7 +19,6 @@ export function DeleteRecordButton({ confirmTitle }: Props): ReactElement | null
   const resource = useResourceContext();
   const id = useRecordContext()?.id;
   const [deleteOne] = useDelete();
-  const [isConfirming, setIsConfirming] = useState(false);
   if (!id) return null;
 
   async function deleteRecord(): Promise<void> {
@@ -30,21 +28,13 @@ export function DeleteRecordButton({ confirmTitle }: Props): ReactElement | null
   }
 
   return (
-    <>
-      <Button color="error" onClick={() => setIsConfirming(true)}>
-        {translate("ra.action.delete")}
-      </Button>
-      {isConfirming && (
-        <ConfirmDialog
-          isDestructive
-          title={confirmTitle}
-          confirmLabel={translate("ra.action.delete")}
-          onConfirm={deleteRecord}
-          onClose={() => setIsConfirming(false)}
-        >
-          {translate("common.irreversible")}
-        </ConfirmDialog>
-      )}
-    </>
+    <ConfirmButton
+      isDestructive
+      title={confirmTitle}
+      label={translate("ra.action.delete")}
+      onConfirm={deleteRecord}
+    >
+      {translate("common.irreversible")}
+    </ConfirmButton>
   );
 }

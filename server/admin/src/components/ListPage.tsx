@@ -17,7 +17,14 @@ function ListError(): ReactElement {
 }
 
 /** A react-admin List under a page header. Its `filters` must be `alwaysOn`. */
-export function ListPage({ title, subtitle, actions, empty, ...listProps }: Props): ReactElement {
+export function ListPage({
+  title,
+  subtitle,
+  actions,
+  empty,
+  queryOptions,
+  ...listProps
+}: Props): ReactElement {
   return (
     <Page title={title} subtitle={subtitle} actions={actions}>
       <List
@@ -25,7 +32,7 @@ export function ListPage({ title, subtitle, actions, empty, ...listProps }: Prop
         actions={false}
         perPage={25}
         empty={empty && <Card sx={{ flex: 1 }}>{empty}</Card>}
-        queryOptions={silentQueryOptions}
+        queryOptions={{ ...silentQueryOptions, ...queryOptions }}
         error={<ListError />}
         pagination={<ListPagination />}
         {...listProps}

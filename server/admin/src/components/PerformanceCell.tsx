@@ -1,5 +1,5 @@
-import { Typography } from "@mui/material";
 import type { ReactElement } from "react";
+import { Caption } from "./Caption.tsx";
 import { ShowTitle } from "./ShowTitle.tsx";
 import { VenueTime } from "./VenueTime.tsx";
 
@@ -9,9 +9,9 @@ export function PerformanceCell({ showTitle, cityName, startsAt }: Props): React
   return (
     <div>
       <ShowTitle>{showTitle}</ShowTitle>
-      <Typography variant="caption" color="textSecondary" component="p">
+      <Caption>
         {cityName} · <VenueTime value={startsAt} />
-      </Typography>
+      </Caption>
     </div>
   );
 }

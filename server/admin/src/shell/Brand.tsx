@@ -2,6 +2,7 @@ import { Box, Stack, Typography } from "@mui/material";
 import type { ReactElement } from "react";
 import { useTranslate } from "react-admin";
 import iconUrl from "../assets/icon.svg";
+import { Caption } from "../components/Caption.tsx";
 import { fontFamilies, radii } from "../theme/tokens.ts";
 
 export function Brand(): ReactElement {
@@ -25,9 +26,7 @@ export function Brand(): ReactElement {
         >
           Sahna
         </Typography>
-        <Typography variant="caption" color="textSecondary" component="p">
-          {translate("shell.tagline")}
-        </Typography>
+        <Caption>{translate("shell.tagline")}</Caption>
       </div>
     </Stack>
   );

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useLogout, useTranslate } from "react-admin";
 import { NavLink } from "react-router-dom";
 import { getSession } from "../api/session.ts";
+import { Caption } from "../components/Caption.tsx";
 import { menuGroups, type MenuItem } from "../features/feature.ts";
 import { radii } from "../theme/tokens.ts";
 import { useColors } from "../theme/useColors.ts";
@@ -57,9 +58,7 @@ function Account(): ReactElement | null {
         <Typography variant="body2" fontWeight={600} noWrap>
           {staffMember.name}
         </Typography>
-        <Typography variant="caption" color="textSecondary" component="p" noWrap>
-          {translate(`common.roles.${staffMember.role}`)}
-        </Typography>
+        <Caption noWrap>{translate(`common.roles.${staffMember.role}`)}</Caption>
       </Box>
       <LocaleSwitcher isCompact />
       <Tooltip title={translate("shell.signOut")}>

@@ -1,5 +1,5 @@
 import HistoryOutlined from "@mui/icons-material/HistoryOutlined";
-import { Link as TextLink, Typography } from "@mui/material";
+import { Link as TextLink } from "@mui/material";
 import { endOfDay, parseISO } from "date-fns";
 import type { ReactElement } from "react";
 import {
@@ -13,16 +13,18 @@ import {
 } from "react-admin";
 import { Link } from "react-router-dom";
 import type { AuditEntry } from "../../api/generated/types.gen.ts";
+import { Caption } from "../../components/Caption.tsx";
 import { EmptyState } from "../../components/EmptyState.tsx";
 import { ListPage } from "../../components/ListPage.tsx";
 import { NoResults } from "../../components/NoResults.tsx";
 import { VenueTime } from "../../components/VenueTime.tsx";
+import { createChoices } from "../../lib/createChoices.ts";
 import { formatLocalTime } from "../../lib/formatTime.ts";
 import { actionNames } from "./actionNames.ts";
 import { describeDetails, getEntityPath } from "./describeEntry.ts";
 
 const Column = DataTable.Col<AuditEntry>;
-const actionChoices = Object.keys(actionNames).map((id) => ({ id, name: `audit.actions.${id}` }));
+const actionChoices = createChoices("audit.actions", Object.keys(actionNames));
 
 const filters = [
   <SearchInput key="q" source="q" sx={{ width: 170 }} alwaysOn />,
@@ -65,9 +67,7 @@ function Action({ entry }: { entry: AuditEntry }): ReactElement {
   return (
     <>
       <b>{translate(`audit.actions.${entry.action}`)}</b>
-      <Typography variant="caption" color="textSecondary" component="p">
-        {describeDetails(entry.details, translate)}
-      </Typography>
+      <Caption>{describeDetails(entry.details, translate)}</Caption>
     </>
   );
 }
@@ -85,9 +85,9 @@ function Entity({ entry }: { entry: AuditEntry }): ReactElement {
         entry.entityName
       )}
       {entry.performanceStartsAt && (
-        <Typography variant="caption" color="textSecondary" component="p">
+        <Caption>
           <VenueTime value={entry.performanceStartsAt} />
-        </Typography>
+        </Caption>
       )}
     </>
   );

@@ -1,8 +1,7 @@
-import { Button } from "@mui/material";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useNotify, useRefresh, useTranslate } from "react-admin";
 import { closeSeason } from "../../api/generated/sdk.gen.ts";
-import { ConfirmDialog } from "../../components/ConfirmDialog.tsx";
+import { ConfirmButton } from "../../components/ConfirmButton.tsx";
 
 type Props = { seasonId: string; leaderTitle: string };
 
@@ -10,7 +9,6 @@ export function CloseSeasonButton({ seasonId, leaderTitle }: Props): ReactElemen
   const translate = useTranslate();
   const notify = useNotify();
   const refresh = useRefresh();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   async function confirmClosing(): Promise<void> {
     await closeSeason({ path: { id: seasonId } });
@@ -19,20 +17,13 @@ export function CloseSeasonButton({ seasonId, leaderTitle }: Props): ReactElemen
   }
 
   return (
-    <>
-      <Button variant="outlined" onClick={() => setIsConfirming(true)}>
-        {translate("awards.close.action")}
-      </Button>
-      {isConfirming && (
-        <ConfirmDialog
-          title={translate("awards.close.title")}
-          confirmLabel={translate("awards.close.action")}
-          onConfirm={confirmClosing}
-          onClose={() => setIsConfirming(false)}
-        >
-          {translate("awards.close.description", { title: leaderTitle })}
-        </ConfirmDialog>
-      )}
-    </>
+    <ConfirmButton
+      variant="outlined"
+      title={translate("awards.close.title")}
+      label={translate("awards.close.action")}
+      onConfirm={confirmClosing}
+    >
+      {translate("awards.close.description", { title: leaderTitle })}
+    </ConfirmButton>
   );
 }

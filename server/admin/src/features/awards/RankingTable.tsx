@@ -14,6 +14,7 @@ import { useTranslate } from "react-admin";
 import type { RankedShow } from "../../api/generated/types.gen.ts";
 import { ShowTitle } from "../../components/ShowTitle.tsx";
 import { StatusChip } from "../../components/StatusChip.tsx";
+import { formatInteger } from "../../lib/formatKzt.ts";
 
 type Props = {
   ranking: RankedShow[];
@@ -53,7 +54,7 @@ export function RankingTable({ ranking, finalistShowIds, onToggle }: Props): Rea
               </Stack>
             </TableCell>
             <TableCell align="right">
-              <b>{score.toLocaleString("ru")}</b>
+              <b>{formatInteger(score)}</b>
             </TableCell>
             <TableCell align="center">
               <Checkbox

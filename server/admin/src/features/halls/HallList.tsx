@@ -1,5 +1,5 @@
 import EventSeatOutlined from "@mui/icons-material/EventSeatOutlined";
-import { Stack, Typography } from "@mui/material";
+import { Stack } from "@mui/material";
 import type { ReactElement } from "react";
 import { DataTable, SearchInput, useTranslate } from "react-admin";
 import type { StaffHallSummary } from "../../api/generated/types.gen.ts";
@@ -8,9 +8,11 @@ import { EmptyState } from "../../components/EmptyState.tsx";
 import { ListPage } from "../../components/ListPage.tsx";
 import { NoResults } from "../../components/NoResults.tsx";
 import { getZoneColor } from "../../components/SeatMap/zoneColors.ts";
+import { formatInteger } from "../../lib/formatKzt.ts";
 import { translateText } from "../../lib/locale.ts";
 import { ZoneLabel } from "./plan/ZoneLabel.tsx";
 
+const Column = DataTable.Col<StaffHallSummary>;
 const filters = [<SearchInput key="q" source="q" alwaysOn />];
 
 export function HallList(): ReactElement {
@@ -31,11 +33,8 @@ export function HallList(): ReactElement {
       }
     >
       <DataTable bulkActionButtons={false} empty={<NoResults />} rowClick="edit">
-        <DataTable.Col<StaffHallSummary>
-          label="halls.name"
-          render={(hall) => <Typography fontWeight={700}>{translateText(hall.name)}</Typography>}
-        />
-        <DataTable.Col<StaffHallSummary>
+        <Column label="halls.name" render={(hall) => <b>{translateText(hall.name)}</b>} />
+        <Column
           label="halls.plan.zones"
           render={(hall) => (
             <Stack direction="row" flexWrap="wrap" columnGap={2} rowGap={0.5}>
@@ -45,7 +44,11 @@ export function HallList(): ReactElement {
             </Stack>
           )}
         />
-        <DataTable.NumberCol source="seatCount" label="halls.list.seats" disableSort />
+        <Column
+          label="halls.list.seats"
+          align="right"
+          render={(hall) => formatInteger(hall.seatCount)}
+        />
         <DataTable.NumberCol source="sectionCount" label="halls.list.sections" disableSort />
         <DataTable.NumberCol
           source="performanceCount"

@@ -7,6 +7,7 @@ import { EmptyState } from "../../components/EmptyState.tsx";
 import { ErrorState, silentQueryOptions } from "../../components/ErrorState.tsx";
 import { ListPagination } from "../../components/ListPagination.tsx";
 import { LoadingState } from "../../components/LoadingState.tsx";
+import { NoResults } from "../../components/NoResults.tsx";
 import { Page } from "../../components/Page.tsx";
 import { PostQueue } from "./PostQueue.tsx";
 import { SuspensionTable } from "./SuspensionTable.tsx";
@@ -22,9 +23,7 @@ function TabContent({ tabName }: { tabName: TabName }): ReactElement {
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (!data) return <LoadingState />;
   if (data.length > 0) return tabName === "suspensions" ? <SuspensionTable /> : <PostQueue />;
-  if (filterValues.q) {
-    return <EmptyState icon={VerifiedUserOutlined} title={translate("moderation.empty.search")} />;
-  }
+  if (filterValues.q) return <NoResults />;
   return (
     <EmptyState
       icon={VerifiedUserOutlined}

@@ -1,8 +1,7 @@
-import { Button } from "@mui/material";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useNotify, useRefresh, useTranslate } from "react-admin";
 import { suspendPosting } from "../../api/generated/sdk.gen.ts";
-import { ConfirmDialog } from "../../components/ConfirmDialog.tsx";
+import { ConfirmButton } from "../../components/ConfirmButton.tsx";
 
 type Props = { userId: string; email: string };
 
@@ -10,7 +9,6 @@ export function SuspendButton({ userId, email }: Props): ReactElement {
   const translate = useTranslate();
   const notify = useNotify();
   const refresh = useRefresh();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   async function suspendAuthor(): Promise<void> {
     await suspendPosting({ path: { id: userId } });
@@ -19,21 +17,14 @@ export function SuspendButton({ userId, email }: Props): ReactElement {
   }
 
   return (
-    <>
-      <Button size="small" color="error" onClick={() => setIsConfirming(true)}>
-        {translate("moderation.suspend.label")}
-      </Button>
-      {isConfirming && (
-        <ConfirmDialog
-          isDestructive
-          title={translate("moderation.suspend.title", { email })}
-          confirmLabel={translate("moderation.suspend.label")}
-          onConfirm={suspendAuthor}
-          onClose={() => setIsConfirming(false)}
-        >
-          {translate("moderation.suspend.description")}
-        </ConfirmDialog>
-      )}
-    </>
+    <ConfirmButton
+      size="small"
+      isDestructive
+      title={translate("moderation.suspend.title", { email })}
+      label={translate("moderation.suspend.label")}
+      onConfirm={suspendAuthor}
+    >
+      {translate("moderation.suspend.description")}
+    </ConfirmButton>
   );
 }

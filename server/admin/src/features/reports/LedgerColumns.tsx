@@ -1,22 +1,15 @@
-import { Box, Link as TextLink, Typography } from "@mui/material";
+import { Box, Link as TextLink } from "@mui/material";
 import type { ReactElement } from "react";
 import { DataTable, useTranslate } from "react-admin";
 import { Link } from "react-router-dom";
 import type { LedgerEntry } from "../../api/generated/types.gen.ts";
+import { Caption } from "../../components/Caption.tsx";
 import { StatusChip } from "../../components/StatusChip.tsx";
 import { VenueTime } from "../../components/VenueTime.tsx";
 import { formatKzt } from "../../lib/formatKzt.ts";
 import { PerformanceCell } from "../../components/PerformanceCell.tsx";
 
 const Column = DataTable.Col<LedgerEntry>;
-
-function Caption({ children }: { children: string }): ReactElement {
-  return (
-    <Typography variant="caption" color="textSecondary" component="p" whiteSpace="nowrap">
-      {children}
-    </Typography>
-  );
-}
 
 export function LedgerColumns(): ReactElement {
   const translate = useTranslate();
@@ -35,7 +28,9 @@ export function LedgerColumns(): ReactElement {
               label={translate(`reports.ledger.types.${type}`)}
               tone={type === "payment" ? "success" : "warning"}
             />
-            {refundCause && <Caption>{translate(`reports.ledger.causes.${refundCause}`)}</Caption>}
+            {refundCause && (
+              <Caption noWrap>{translate(`reports.ledger.causes.${refundCause}`)}</Caption>
+            )}
           </>
         )}
       />
@@ -62,7 +57,7 @@ export function LedgerColumns(): ReactElement {
           <>
             {providerPaymentId}
             {providerRefundId && (
-              <Caption>
+              <Caption noWrap>
                 {translate("reports.ledger.refundReference", { id: providerRefundId })}
               </Caption>
             )}

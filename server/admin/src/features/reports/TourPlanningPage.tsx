@@ -1,8 +1,9 @@
 import RouteOutlined from "@mui/icons-material/RouteOutlined";
-import { Card, MenuItem, Stack, TextField, Typography } from "@mui/material";
+import { Card, MenuItem, Stack, TextField } from "@mui/material";
 import { type ReactElement, useState } from "react";
 import { DataTable, useGetList, useTranslate } from "react-admin";
 import type { TourPlanningRow } from "../../api/generated/types.gen.ts";
+import { Caption } from "../../components/Caption.tsx";
 import { EmptyState } from "../../components/EmptyState.tsx";
 import { Page } from "../../components/Page.tsx";
 import { ShowTitle } from "../../components/ShowTitle.tsx";
@@ -69,9 +70,7 @@ function Columns({ rows }: { rows: TourPlanningRow[] }): ReactElement {
         render={(row) => (
           <>
             <ShowTitle>{row.showTitle}</ShowTitle>
-            <Typography variant="caption" color="textSecondary" component="p">
-              {row.cityName}
-            </Typography>
+            <Caption>{row.cityName}</Caption>
           </>
         )}
       />

@@ -1,3 +1,5 @@
+import { ledgerCsvTexts } from "../../../../src/modules/reports/ledgerCsvTexts.ts";
+
 const en = {
   reports: {
     menu: { dashboard: "Dashboard", ledger: "Ledger", tourPlanning: "Tour planning" },
@@ -53,13 +55,8 @@ const en = {
       providerReference: "Freedom Pay",
       amount: "Amount",
       refundReference: "refund %{id}",
-      types: { payment: "Payment", refund: "Refund" },
-      causes: {
-        viewer: "Viewer's request",
-        staff: "Staff decision",
-        cancellation: "Performance cancelled",
-        unfulfilled: "Tickets not issued",
-      },
+      types: ledgerCsvTexts.en.types,
+      causes: ledgerCsvTexts.en.causes,
       emptyTitle: "No entries in this period",
       emptyDescription:
         "Choose another period or performance. Invitations and declined payments aren't listed.",
@@ -135,13 +132,8 @@ const ru: typeof en = {
       providerReference: "Freedom Pay",
       amount: "Сумма",
       refundReference: "возврат %{id}",
-      types: { payment: "Оплата", refund: "Возврат" },
-      causes: {
-        viewer: "Запрос зрителя",
-        staff: "Решение сотрудника",
-        cancellation: "Показ отменён",
-        unfulfilled: "Билеты не выданы",
-      },
+      types: ledgerCsvTexts.ru.types,
+      causes: ledgerCsvTexts.ru.causes,
       emptyTitle: "В этом периоде операций нет",
       emptyDescription:
         "Выберите другой период или показ. Приглашения и отклонённые платежи сюда не попадают.",

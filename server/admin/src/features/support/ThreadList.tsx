@@ -4,9 +4,11 @@ import type { ReactElement } from "react";
 import { DataTable, SearchInput, SelectInput, useTranslate } from "react-admin";
 import { Link } from "react-router-dom";
 import type { StaffSupportThread } from "../../api/generated/types.gen.ts";
+import { Caption } from "../../components/Caption.tsx";
 import { EmptyState } from "../../components/EmptyState.tsx";
 import { ListPage } from "../../components/ListPage.tsx";
 import { NoResults } from "../../components/NoResults.tsx";
+import { createChoices } from "../../lib/createChoices.ts";
 import { formatLocalTime } from "../../lib/formatTime.ts";
 import { messages } from "./messages.ts";
 import { ThreadStatus } from "./ThreadStatus.tsx";
@@ -15,27 +17,21 @@ const INBOX_POLL_INTERVAL_MS = 30_000;
 
 const Column = DataTable.Col<StaffSupportThread>;
 
-function createChoices(group: "statuses" | "topics"): { id: string; name: string }[] {
-  return Object.keys(messages.en.support[group]).map((id) => ({
-    id,
-    name: `support.${group}.${id}`,
-  }));
-}
-
+const { statuses, topics } = messages.en.support;
 const filters = [
   <SearchInput key="q" source="q" alwaysOn />,
   <SelectInput
     key="status"
     source="status"
     label="support.status"
-    choices={createChoices("statuses")}
+    choices={createChoices("support.statuses", Object.keys(statuses))}
     alwaysOn
   />,
   <SelectInput
     key="topic"
     source="topic"
     label="support.topic"
-    choices={createChoices("topics")}
+    choices={createChoices("support.topics", Object.keys(topics))}
     alwaysOn
   />,
 ];
@@ -53,11 +49,7 @@ function Viewer({ thread: { id, viewer } }: { thread: StaffSupportThread }): Rea
       >
         {viewer.displayName || viewer.email}
       </TextLink>
-      {viewer.displayName && (
-        <Typography variant="caption" color="textSecondary" component="p">
-          {viewer.email}
-        </Typography>
-      )}
+      {viewer.displayName && <Caption>{viewer.email}</Caption>}
     </>
   );
 }

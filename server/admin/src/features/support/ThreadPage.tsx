@@ -1,10 +1,10 @@
-import { Box, Button, Stack, Typography } from "@mui/material";
-import { type ReactElement, useState } from "react";
+import { Box, Stack, Typography } from "@mui/material";
+import type { ReactElement } from "react";
 import { useGetOne, useRefresh, useTranslate } from "react-admin";
 import { useParams } from "react-router-dom";
 import { closeSupportThread } from "../../api/generated/sdk.gen.ts";
 import type { StaffSupportThread } from "../../api/generated/types.gen.ts";
-import { ConfirmDialog } from "../../components/ConfirmDialog.tsx";
+import { ConfirmButton } from "../../components/ConfirmButton.tsx";
 import { ErrorState } from "../../components/ErrorState.tsx";
 import { LoadingState } from "../../components/LoadingState.tsx";
 import { Page } from "../../components/Page.tsx";
@@ -19,23 +19,15 @@ const THREAD_POLL_INTERVAL_MS = 10_000;
 function CloseButton({ threadId }: { threadId: string }): ReactElement {
   const translate = useTranslate();
   const refresh = useRefresh();
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
-      <Button variant="outlined" onClick={() => setIsConfirming(true)}>
-        {translate("support.close.label")}
-      </Button>
-      {isConfirming && (
-        <ConfirmDialog
-          title={translate("support.close.title")}
-          confirmLabel={translate("support.close.label")}
-          onConfirm={() => closeSupportThread({ path: { id: threadId } }).then(() => refresh())}
-          onClose={() => setIsConfirming(false)}
-        >
-          {translate("support.close.description")}
-        </ConfirmDialog>
-      )}
-    </>
+    <ConfirmButton
+      variant="outlined"
+      title={translate("support.close.title")}
+      label={translate("support.close.label")}
+      onConfirm={() => closeSupportThread({ path: { id: threadId } }).then(() => refresh())}
+    >
+      {translate("support.close.description")}
+    </ConfirmButton>
   );
 }
 

@@ -1,10 +1,10 @@
 import { Alert, Button, Stack, Typography } from "@mui/material";
 import { useMutation } from "@tanstack/react-query";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useNotify, usePermissions, useRefresh, useTranslate } from "react-admin";
 import { refundStaffOrder, resendTickets } from "../../../api/generated/sdk.gen.ts";
 import type { StaffOrder } from "../../../api/generated/types.gen.ts";
-import { ConfirmDialog } from "../../../components/ConfirmDialog.tsx";
+import { ConfirmButton } from "../../../components/ConfirmButton.tsx";
 import { formatKzt } from "../../../lib/formatKzt.ts";
 import { boxOfficeRoles } from "../roles.ts";
 
@@ -13,7 +13,6 @@ export function OrderActions({ order }: { order: StaffOrder }): ReactElement | n
   const notify = useNotify();
   const refresh = useRefresh();
   const { permissions: role } = usePermissions();
-  const [isRefunding, setIsRefunding] = useState(false);
   const path = { id: order.id };
   const resending = useMutation({
     mutationFn: () => resendTickets({ path }),
@@ -38,28 +37,24 @@ export function OrderActions({ order }: { order: StaffOrder }): ReactElement | n
           {translate("boxOffice.order.resend")}
         </Button>
       )}
-      <Button variant="outlined" color="error" onClick={() => setIsRefunding(true)}>
-        {translate(`${refundKey}.action`)}
-      </Button>
-      {isRefunding && (
-        <ConfirmDialog
-          isDestructive
-          isReasonRequired
-          title={translate(`${refundKey}.title`, { amount: formatKzt(order.totalKzt) })}
-          confirmLabel={translate(`${refundKey}.confirm`)}
-          onConfirm={refundOrder}
-          onClose={() => setIsRefunding(false)}
-        >
-          <Stack spacing={1.5}>
-            <Typography>
-              {translate(`${refundKey}.description`)} {translate("common.irreversible")}
-            </Typography>
-            {ticketStatuses.includes("used") && (
-              <Alert severity="warning">{translate("boxOffice.order.usedTicketWarning")}</Alert>
-            )}
-          </Stack>
-        </ConfirmDialog>
-      )}
+      <ConfirmButton
+        variant="outlined"
+        label={translate(`${refundKey}.action`)}
+        isDestructive
+        isReasonRequired
+        title={translate(`${refundKey}.title`, { amount: formatKzt(order.totalKzt) })}
+        confirmLabel={translate(`${refundKey}.confirm`)}
+        onConfirm={refundOrder}
+      >
+        <Stack spacing={1.5}>
+          <Typography>
+            {translate(`${refundKey}.description`)} {translate("common.irreversible")}
+          </Typography>
+          {ticketStatuses.includes("used") && (
+            <Alert severity="warning">{translate("boxOffice.order.usedTicketWarning")}</Alert>
+          )}
+        </Stack>
+      </ConfirmButton>
     </>
   );
 }

@@ -1,18 +1,20 @@
 import ReceiptLongOutlined from "@mui/icons-material/ReceiptLongOutlined";
-import { Box, Typography } from "@mui/material";
-import type { ReactElement, ReactNode } from "react";
+import { Box } from "@mui/material";
+import type { ReactElement } from "react";
 import { DataTable, SearchInput, SelectInput, useTranslate } from "react-admin";
 import type { StaffOrderSummary } from "../../../api/generated/types.gen.ts";
+import { Caption } from "../../../components/Caption.tsx";
 import { EmptyState } from "../../../components/EmptyState.tsx";
 import { ListPage } from "../../../components/ListPage.tsx";
 import { Money } from "../../../components/Money.tsx";
 import { PerformanceCell } from "../../../components/PerformanceCell.tsx";
+import { createChoices } from "../../../lib/createChoices.ts";
 import { formatLocalTime } from "../../../lib/formatTime.ts";
 import { OrderNotices } from "./OrderNotices.tsx";
 import { OrderStatusChip } from "./OrderStatusChip.tsx";
 
 const Column = DataTable.Col<StaffOrderSummary>;
-const statusChoices = [
+const statusChoices = createChoices("boxOffice.orders.statuses", [
   "paid",
   "pending",
   "refund_requested",
@@ -20,28 +22,8 @@ const statusChoices = [
   "refunded",
   "failed",
   "expired",
-].map((id) => ({ id, name: `boxOffice.orders.statuses.${id}` }));
-const kindChoices = ["purchase", "invitation"].map((id) => ({
-  id,
-  name: `boxOffice.orders.kinds.${id}`,
-}));
-
-function CaptionedCell({
-  caption,
-  children,
-}: {
-  caption: string;
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <>
-      {children}
-      <Typography variant="caption" color="textSecondary" component="p" whiteSpace="nowrap">
-        {caption}
-      </Typography>
-    </>
-  );
-}
+]);
+const kindChoices = createChoices("boxOffice.orders.kinds", ["purchase", "invitation"]);
 
 export function OrderList(): ReactElement {
   const translate = useTranslate();
@@ -94,11 +76,12 @@ export function OrderList(): ReactElement {
           source="createdAt"
           label="boxOffice.orders.number"
           render={(order) => (
-            <CaptionedCell caption={formatLocalTime(order.createdAt)}>
+            <>
               <Box component="b" whiteSpace="nowrap">
                 {order.number}
               </Box>
-            </CaptionedCell>
+              <Caption noWrap>{formatLocalTime(order.createdAt)}</Caption>
+            </>
           )}
         />
         <Column
@@ -114,11 +97,12 @@ export function OrderList(): ReactElement {
           label="boxOffice.orders.total"
           align="right"
           render={(order) => (
-            <CaptionedCell
-              caption={translate("boxOffice.seatCount", { smart_count: order.seats.length })}
-            >
+            <>
               <Money amountKzt={order.totalKzt} />
-            </CaptionedCell>
+              <Caption noWrap>
+                {translate("boxOffice.seatCount", { smart_count: order.seats.length })}
+              </Caption>
+            </>
           )}
         />
         <Column

@@ -1,13 +1,14 @@
 import UndoOutlined from "@mui/icons-material/UndoOutlined";
 import { Box, Button, Divider, Stack } from "@mui/material";
 import { type ReactElement, useMemo, useState } from "react";
-import { useLocaleState, useNotify, useTranslate } from "react-admin";
+import { useNotify, useTranslate } from "react-admin";
 import type { Point } from "../../../../../src/modules/halls/plan/geometry.ts";
 import { getSeatKey } from "../../../../../src/modules/halls/plan/plannedSeat.ts";
 import type { PlannedSeat } from "../../../api/generated/types.gen.ts";
 import { SeatMap } from "../../../components/SeatMap/SeatMap.tsx";
 import { getZoneColor } from "../../../components/SeatMap/zoneColors.ts";
 import { Section } from "../../../components/Section.tsx";
+import { formatInteger } from "../../../lib/formatKzt.ts";
 import { moveSection } from "./moveSection.ts";
 import { PlanLegend } from "./PlanLegend.tsx";
 import { SelectionPanel } from "./SelectionPanel.tsx";
@@ -16,7 +17,6 @@ import type { PlanHistory } from "./usePlanHistory.ts";
 export function PlanEditor({ history }: { history: PlanHistory }): ReactElement {
   const translate = useTranslate();
   const notify = useNotify();
-  const [locale] = useLocaleState();
   const [selectedSeatIds, setSelectedSeatIds] = useState(new Set<string>());
   const seats = useMemo(
     () => history.seats.map((seat) => ({ ...seat, seatId: getSeatKey(seat) })),
@@ -42,7 +42,7 @@ export function PlanEditor({ history }: { history: PlanHistory }): ReactElement 
     .map(([unit, count]) =>
       translate(`halls.counts.${unit}`, {
         smart_count: count,
-        count: count.toLocaleString(locale),
+        count: formatInteger(count),
       }),
     )
     .join(" · ");

@@ -1,8 +1,9 @@
 import AccessibleOutlined from "@mui/icons-material/AccessibleOutlined";
 import { Button, Stack, Typography } from "@mui/material";
 import type { ReactElement, ReactNode } from "react";
-import { useLocaleState, useTranslate } from "react-admin";
+import { useTranslate } from "react-admin";
 import type { PlannedSeat } from "../../../api/generated/types.gen.ts";
+import { formatInteger } from "../../../lib/formatKzt.ts";
 import { ZoneLabel } from "./ZoneLabel.tsx";
 
 type Props<Seat> = {
@@ -20,7 +21,6 @@ export function PlanLegend<Seat extends PlannedSeat>({
   onSelect,
 }: Props<Seat>): ReactElement {
   const translate = useTranslate();
-  const [locale] = useLocaleState();
 
   function renderLine(key: string, label: ReactNode, lineSeats: Seat[]): ReactElement {
     return (
@@ -37,7 +37,7 @@ export function PlanLegend<Seat extends PlannedSeat>({
           fontWeight: 500,
         }}
       >
-        {label} <b>{lineSeats.length.toLocaleString(locale)}</b>
+        {label} <b>{formatInteger(lineSeats.length)}</b>
       </Button>
     );
   }

@@ -8,16 +8,14 @@ import { FieldRow } from "../../../components/FieldRow.tsx";
 import { FormPage } from "../../../components/FormPage.tsx";
 import { LocalizedTextInput } from "../../../components/LocalizedTextInput.tsx";
 import { Section } from "../../../components/Section.tsx";
+import { createChoices } from "../../../lib/createChoices.ts";
 import { translateText } from "../../../lib/locale.ts";
 import { formatTimeZone, timeZonesByCountry } from "./timeZones.ts";
 
 type CountryCode = StaffCity["countryCode"];
 
 const defaultValues = { countryCode: "KZ", timeZone: "Asia/Almaty" };
-const countryChoices = Object.keys(timeZonesByCountry).map((id) => ({
-  id,
-  name: `publishing.countries.${id}`,
-}));
+const countryChoices = createChoices("publishing.countries", Object.keys(timeZonesByCountry));
 
 function LocationInputs(): ReactElement {
   const translate = useTranslate();

@@ -1,17 +1,13 @@
-import { Box, Button, Divider, Stack, Typography } from "@mui/material";
+import { Box, Stack, Typography } from "@mui/material";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslate } from "react-admin";
-import { Link } from "react-router-dom";
 import type { StaffPerformance } from "../../../api/generated/types.gen.ts";
-import { Money } from "../../../components/Money.tsx";
+import { Caption } from "../../../components/Caption.tsx";
 import { Section } from "../../../components/Section.tsx";
 import { VenueTime } from "../../../components/VenueTime.tsx";
 import { translateText } from "../../../lib/locale.ts";
 import { Poster } from "../shows/Poster.tsx";
-import { ImpactSummary } from "./ImpactSummary.tsx";
-import { Occupancy } from "./Occupancy.tsx";
 import { StartTime } from "./StartTime.tsx";
-import { usePerformanceImpact } from "./usePerformanceImpact.ts";
 
 type Props = { performance: StaffPerformance };
 
@@ -52,54 +48,13 @@ export function PerformanceDetails({ performance }: Props): ReactElement {
           </Detail>
           <Detail label="publishing.performances.venue">
             {translateText(performance.venueName)}
-            <Typography variant="caption" color="textSecondary" component="p">
-              {address}
-            </Typography>
+            <Caption>{address}</Caption>
           </Detail>
           <Detail label="publishing.performances.salesOpenAt">
             <VenueTime value={performance.salesOpenAt} />
           </Detail>
           <Detail label="publishing.performances.hall">{performance.hallName}</Detail>
         </Box>
-      </Stack>
-    </Section>
-  );
-}
-
-export function PerformanceSales({ performance }: Props): ReactElement {
-  const translate = useTranslate();
-  const impactQuery = usePerformanceImpact(performance.id);
-  return (
-    <Section
-      title={translate("publishing.performances.sales")}
-      actions={
-        <Button size="small" component={Link} to={`/box-office/${performance.id}`}>
-          {translate("publishing.performances.openSeatMap")}
-        </Button>
-      }
-    >
-      <Stack spacing={2}>
-        <ImpactSummary query={impactQuery} />
-        <Occupancy performance={performance} />
-      </Stack>
-    </Section>
-  );
-}
-
-export function PerformancePrices({ performance }: Props): ReactElement {
-  const translate = useTranslate();
-  const prices = Object.entries(performance.priceByZone).toSorted(
-    ([, first], [, second]) => second - first,
-  );
-  return (
-    <Section title={translate("publishing.performances.prices")}>
-      <Stack spacing={1} divider={<Divider />}>
-        {prices.map(([zone, priceKzt]) => (
-          <Stack key={zone} direction="row" justifyContent="space-between" spacing={2}>
-            <span>{zone}</span>
-            <Money amountKzt={priceKzt} isEmphasized />
-          </Stack>
-        ))}
       </Stack>
     </Section>
   );

@@ -1,19 +1,19 @@
 import CalendarMonthOutlined from "@mui/icons-material/CalendarMonthOutlined";
-import { Stack, Typography } from "@mui/material";
 import type { ReactElement } from "react";
-import { DataTable, ReferenceInput, SearchInput, SelectInput, useTranslate } from "react-admin";
-import type { StaffPerformance } from "../../../api/generated/types.gen.ts";
+import {
+  ReferenceInput,
+  SearchInput,
+  SelectInput,
+  useListContext,
+  useTranslate,
+} from "react-admin";
 import { CreateLink } from "../../../components/CreateLink.tsx";
 import { EmptyState } from "../../../components/EmptyState.tsx";
 import { ListPage } from "../../../components/ListPage.tsx";
-import { ShowTitle } from "../../../components/ShowTitle.tsx";
-import { translateText } from "../../../lib/locale.ts";
-import { Poster } from "../shows/Poster.tsx";
-import { Occupancy } from "./Occupancy.tsx";
-import { PerformanceStatusChip } from "./PerformanceStatusChip.tsx";
-import { StartTime } from "./StartTime.tsx";
+import { NoResults } from "../../../components/NoResults.tsx";
+import { createChoices } from "../../../lib/createChoices.ts";
+import { PerformanceTable } from "./PerformanceTable.tsx";
 
-const Column = DataTable.Col<StaffPerformance>;
 const filters = [
   <SearchInput key="q" source="q" alwaysOn />,
   <ReferenceInput
@@ -30,24 +30,27 @@ const filters = [
     key="period"
     source="period"
     label="publishing.performances.period"
-    choices={["upcoming", "past"].map((id) => ({
-      id,
-      name: `publishing.performances.periods.${id}`,
-    }))}
+    choices={createChoices("publishing.performances.periods", ["upcoming", "past"])}
     alwaysOn
   />,
 ];
 
-export function PerformanceList(): ReactElement {
+/** A period is selected by default, so only the other filters count as a search. */
+function NoPerformances(): ReactElement {
   const translate = useTranslate();
-  const emptyState = (
+  const { filterValues } = useListContext();
+  if (filterValues.q || filterValues.cityId) return <NoResults />;
+  return (
     <EmptyState
       icon={CalendarMonthOutlined}
       title={translate("publishing.performances.emptyTitle")}
       description={translate("publishing.performances.emptyDescription")}
     />
   );
+}
 
+export function PerformanceList(): ReactElement {
+  const translate = useTranslate();
   return (
     <ListPage
       title={translate("publishing.menu.performances")}
@@ -58,43 +61,9 @@ export function PerformanceList(): ReactElement {
       filters={filters}
       filterDefaultValues={{ period: "upcoming" }}
       sort={{ field: "startsAt", order: "ASC" }}
-      empty={emptyState}
+      empty={<NoPerformances />}
     >
-      <DataTable bulkActionButtons={false} rowClick="show" empty={emptyState}>
-        <Column
-          label="publishing.performances.show"
-          render={(performance) => (
-            <Stack direction="row" spacing={1.5} alignItems="center" minWidth={170}>
-              <Poster url={performance.posterUrl} sx={{ width: 44, height: 44 }} />
-              <ShowTitle>{performance.showTitle}</ShowTitle>
-            </Stack>
-          )}
-        />
-        <Column
-          source="startsAt"
-          label="publishing.performances.startsAt"
-          render={(performance) => <StartTime performance={performance} />}
-        />
-        <Column
-          label="publishing.performances.venue"
-          render={(performance) => (
-            <>
-              {performance.cityName}
-              <Typography variant="caption" color="textSecondary" component="p">
-                {translateText(performance.venueName)}
-              </Typography>
-            </>
-          )}
-        />
-        <Column
-          label="publishing.performances.sold"
-          render={(performance) => <Occupancy performance={performance} />}
-        />
-        <Column
-          label="publishing.status"
-          render={(performance) => <PerformanceStatusChip performance={performance} />}
-        />
-      </DataTable>
+      <PerformanceTable rowClick="show" empty={<NoPerformances />} />
     </ListPage>
   );
 }

@@ -16,6 +16,7 @@ import { FormPage } from "../../../components/FormPage.tsx";
 import { LocalizedTextInput } from "../../../components/LocalizedTextInput.tsx";
 import { Section } from "../../../components/Section.tsx";
 import { ShowTitle } from "../../../components/ShowTitle.tsx";
+import { createChoices } from "../../../lib/createChoices.ts";
 import { translateText } from "../../../lib/locale.ts";
 import { PosterInput } from "./PosterInput.tsx";
 import { PublicationButton } from "./PublicationButton.tsx";
@@ -97,7 +98,7 @@ function ShowForm(): ReactElement {
             <SelectInput
               source="language"
               label="publishing.shows.language"
-              choices={languages.map((id) => ({ id, name: `publishing.shows.languages.${id}` }))}
+              choices={createChoices("publishing.shows.languages", languages)}
               validate={required()}
             />
           </FieldRow>

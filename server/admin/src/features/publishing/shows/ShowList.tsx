@@ -9,6 +9,7 @@ import { EmptyState } from "../../../components/EmptyState.tsx";
 import { ListPage } from "../../../components/ListPage.tsx";
 import { NoResults } from "../../../components/NoResults.tsx";
 import { ShowTitle } from "../../../components/ShowTitle.tsx";
+import { createChoices } from "../../../lib/createChoices.ts";
 import { translateText } from "../../../lib/locale.ts";
 import { Poster } from "./Poster.tsx";
 import { PublicationChip } from "./PublicationChip.tsx";
@@ -19,7 +20,7 @@ const filters = [
     key="status"
     source="status"
     label="publishing.status"
-    choices={["published", "draft"].map((id) => ({ id, name: `publishing.shows.${id}` }))}
+    choices={createChoices("publishing.shows", ["published", "draft"])}
     alwaysOn
   />,
 ];
