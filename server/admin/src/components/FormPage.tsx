@@ -1,6 +1,7 @@
-import { Box } from "@mui/material";
+import { Box, Card } from "@mui/material";
 import type { ReactElement, ReactNode } from "react";
 import { Form, type FormProps, SaveButton } from "react-admin";
+import { floatingShadow } from "../theme/tokens.ts";
 import { Page, type PageProps } from "./Page.tsx";
 
 type Props = PageProps & Pick<FormProps, "defaultValues"> & { secondaryAction?: ReactNode };
@@ -17,22 +18,21 @@ export function FormPage({
       <Box maxWidth={1080}>
         <Page {...pageProps}>
           {children}
-          <Box
+          <Card
             sx={{
               position: "sticky",
-              bottom: 0,
+              bottom: 12,
               zIndex: 2,
               display: "flex",
               justifyContent: "space-between",
               gap: 2,
-              py: 1.5,
-              mt: -1.5,
-              bgcolor: "background.default",
+              p: 1.5,
+              boxShadow: floatingShadow,
             }}
           >
             <SaveButton icon={<></>} sx={{ minWidth: 160 }} />
             {secondaryAction}
-          </Box>
+          </Card>
         </Page>
       </Box>
     </Form>

@@ -23,7 +23,10 @@ export function LocalizedTextInput({
   }
 
   return (
-    <Box component="fieldset" sx={{ width: "100%", minWidth: 0, border: 0, m: 0, mb: 1.5, p: 0 }}>
+    <Box
+      component="fieldset"
+      sx={{ width: "100%", minWidth: 0, border: 0, m: 0, p: 0, "&:not(:last-child)": { mb: 1.5 } }}
+    >
       <Typography component="legend" variant="h3" sx={{ p: 0, mb: 0.5 }}>
         {label}
         {isRequired && " *"}
@@ -32,6 +35,7 @@ export function LocalizedTextInput({
         sx={{
           display: "grid",
           columnGap: 1.5,
+          rowGap: 0.5,
           gridTemplateColumns: multiline ? "1fr" : "repeat(auto-fit, minmax(160px, 1fr))",
         }}
       >

@@ -14,7 +14,13 @@ export function createAdminTheme(scheme: ColorScheme): RaThemeOptions {
       error: { main: colors.danger },
       info: { main: colors.link },
       background: { default: colors.background, paper: colors.surface },
-      text: { primary: colors.text, secondary: colors.secondaryText },
+      // A disabled input still shows a value that staff need to read.
+      text: {
+        primary: colors.text,
+        secondary: colors.secondaryText,
+        disabled: colors.secondaryText,
+      },
+      action: { disabled: colors.inputBorder, disabledBackground: colors.border },
       divider: colors.border,
     },
     shape: { borderRadius: radii.small },

@@ -35,7 +35,16 @@ export function createComponentOverrides(colors: Colors): RaThemeOptions["compon
     MuiAutocomplete: { defaultProps: { fullWidth: true } },
     MuiOutlinedInput: {
       styleOverrides: {
-        root: { borderRadius: radii.medium, backgroundColor: colors.surface, minHeight: 44 },
+        root: {
+          borderRadius: radii.medium,
+          backgroundColor: colors.surface,
+          minHeight: 44,
+          "&.Mui-disabled": {
+            backgroundColor: colors.mutedSurface,
+            "& fieldset.MuiOutlinedInput-notchedOutline": { borderColor: colors.border },
+          },
+        },
+        input: { "&::placeholder": { color: colors.secondaryText, opacity: 1 } },
         notchedOutline: { borderColor: colors.inputBorder },
       },
     },
@@ -60,6 +69,7 @@ export function createComponentOverrides(colors: Colors): RaThemeOptions["compon
         head: { color: colors.secondaryText, fontSize: "0.8125rem", fontWeight: 600 },
       },
     },
+    MuiTableSortLabel: { styleOverrides: { root: { verticalAlign: "top" } } },
     MuiTableRow: { styleOverrides: { root: { "&:last-child > td": { borderBottom: 0 } } } },
     MuiDialog: { styleOverrides: { paper: { borderRadius: radii.extraLarge } } },
     MuiDialogTitle: { styleOverrides: { root: { padding: "24px 24px 12px" } } },
@@ -86,9 +96,10 @@ export function createComponentOverrides(colors: Colors): RaThemeOptions["compon
       },
     },
     RaListToolbar: {
-      styleOverrides: { root: { marginBottom: 8, backgroundColor: "transparent" } },
+      styleOverrides: {
+        root: { marginTop: -12, marginBottom: 12, backgroundColor: "transparent" },
+      },
     },
     RaTopToolbar: { styleOverrides: { root: { backgroundColor: "transparent" } } },
-    RaToolbar: { styleOverrides: { root: { backgroundColor: "transparent", borderTop: border } } },
   };
 }

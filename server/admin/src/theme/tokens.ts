@@ -56,3 +56,5 @@ export const fontFamilies = {
 };
 
 export const radii = { small: 8, medium: 12, large: 16, extraLarge: 20 };
+
+export const floatingShadow = "0 4px 24px rgb(0 0 0 / 12%)";

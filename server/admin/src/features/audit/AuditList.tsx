@@ -44,7 +44,7 @@ const filters = [
     perPage={200}
     alwaysOn
   >
-    <SelectInput label="audit.staffMember" />
+    <SelectInput label="audit.staffMember" sx={{ width: 160 }} />
   </ReferenceInput>,
   <DateInput
     key="from"

@@ -10,6 +10,8 @@ import { formatLocalTime } from "../../lib/formatTime.ts";
 import { translateText } from "../../lib/locale.ts";
 import { SeasonState } from "./SeasonState.tsx";
 
+const DATE_PATTERN = "d MMM yyyy";
+
 const Column = DataTable.Col<StaffSeason>;
 
 export function SeasonList(): ReactElement {
@@ -38,12 +40,12 @@ export function SeasonList(): ReactElement {
         <Column
           source="startsAt"
           label="awards.fields.startsAt"
-          render={({ startsAt }) => formatLocalTime(startsAt)}
+          render={({ startsAt }) => formatLocalTime(startsAt, DATE_PATTERN)}
         />
         <Column
           source="endsAt"
           label="awards.fields.endsAt"
-          render={({ endsAt }) => formatLocalTime(endsAt)}
+          render={({ endsAt }) => formatLocalTime(endsAt, DATE_PATTERN)}
         />
         <Column
           label="awards.fields.finalists"

@@ -102,7 +102,7 @@ const ru: typeof en = {
     fields: {
       section: "Сектор",
       row: "Ряд",
-      seat: "Место / место с",
+      seat: "Место (первое)",
       lastSeat: "Место по",
       seatCount: "Количество мест",
       zone: "Ценовая зона",

@@ -13,7 +13,7 @@ import {
 } from "recharts";
 import type { SalesReport } from "../../api/generated/types.gen.ts";
 import { formatKzt } from "../../lib/formatKzt.ts";
-import { radii } from "../../theme/tokens.ts";
+import { floatingShadow, radii } from "../../theme/tokens.ts";
 import { useColors } from "../../theme/useColors.ts";
 import { formatDate } from "./period.ts";
 
@@ -55,6 +55,7 @@ export default function SalesChart({ days }: Pick<SalesReport, "days">): ReactEl
       <YAxis
         {...axisProps}
         width={72}
+        tickCount={7}
         niceTicks="snap125"
         tickFormatter={(amountKzt: number) => compactFormat.format(amountKzt)}
       />
@@ -71,6 +72,7 @@ export default function SalesChart({ days }: Pick<SalesReport, "days">): ReactEl
           background: colors.surface,
           borderColor: colors.border,
           borderRadius: radii.medium,
+          boxShadow: floatingShadow,
           fontSize: 14,
         }}
       />

@@ -40,7 +40,7 @@ export function BuilderField({
         htmlInput: { inputMode, maxLength: MAX_NAME_LENGTH },
         inputLabel: { shrink: true },
       }}
-      sx={{ flex: "1 1 160px" }}
+      sx={{ flex: "1 1 160px", mb: 1 }}
     />
   );
 }

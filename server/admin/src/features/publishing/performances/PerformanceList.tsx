@@ -24,7 +24,7 @@ const filters = [
     perPage={100}
     alwaysOn
   >
-    <SelectInput label="publishing.performances.city" />
+    <SelectInput label="publishing.performances.city" sx={{ width: 160 }} />
   </ReferenceInput>,
   <SelectInput
     key="period"
