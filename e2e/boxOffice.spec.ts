@@ -68,7 +68,7 @@ test("shows a sale on the open seat map", async ({
   await expect(soldCount).toHaveText(`Sold${initialCount + 2}`);
 });
 
-test("finds an order by ticket code and resends its tickets", async ({
+test("finds an order by ticket code", async ({
   page,
   api,
   openAdmin,
@@ -81,7 +81,14 @@ test("finds an order by ticket code and resends its tickets", async ({
   await openAdmin("box_office", "/orders");
 
   await page.getByPlaceholder("Number, ticket code or e-mail").fill(String(ticket?.code));
-  await expect(page.getByRole("row")).toHaveCount(2);
+
+  await expect(page.locator("tbody tr")).toHaveText([new RegExp(order.number)]);
+});
+
+test("resends the tickets of an order", async ({ page, openAdmin, signInViewer, buyTickets }) => {
+  const order = await buyTickets({ viewer: await signInViewer() });
+  await openAdmin("box_office", "/orders");
+
   await page.getByText(order.number).click();
   await page.getByRole("button", { name: "Resend tickets" }).click();
 

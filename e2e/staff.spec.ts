@@ -75,10 +75,16 @@ test("shows the server's error beside the e-mail input", async ({ page, openAdmi
   );
 });
 
-test("finds a new member in the audit log, with markup in the name as text", async ({
-  page,
-  openAdmin,
-}) => {
+test("reports a failed list once", async ({ page, openAdmin }) => {
+  await page.route(/\/staff\/support-threads/, (route) => route.fulfill({ status: 500 }));
+
+  await openAdmin("support", "/support-threads");
+
+  await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+  expect(await page.getByText("The server isn't responding").count()).toBe(1);
+});
+
+test("finds a new member in the audit log", async ({ page, openAdmin }) => {
   await openAdmin("admin", "/members/create");
   await page.getByLabel("Name").fill("<i>Yerlan</i>");
   await page.getByRole("textbox", { name: "E-mail" }).fill(createEmailAddress("yerlan"));

@@ -58,6 +58,14 @@ describeAdminVariants(() => {
     await expect(page.getByText(halls.import.failed)).toBeVisible();
     await capture("halls-import-errors");
 
+    await page.locator("input[type=file]").setInputFiles({
+      name: "saal.csv",
+      mimeType: "text/csv",
+      buffer: Buffer.from("section,row,seat\nSüd,1,1", "latin1"),
+    });
+    await expect(page.getByRole("alert")).toContainText("Windows-1251");
+    await capture("halls-import-encoding");
+
     const rowLines = SECTIONS.flatMap(({ name, seatCount, zone }) =>
       Array.from(
         { length: 8 },

@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { createEmailAddress } from "../support/accounts";
 import { describeAdminVariants, test } from "../support/scenarios";
 
 const pages = [
@@ -8,6 +9,9 @@ const pages = [
   { name: "admin-performance-create", path: "/performances/create", selector: "fieldset input" },
   { name: "admin-cities", path: "/cities", selector: "tbody b" },
   { name: "admin-city-create", path: "/cities/create", selector: "fieldset input" },
+  { name: "admin-city-edit", path: "/cities/almaty", selector: "fieldset input" },
+  { name: "admin-season-create", path: "/seasons/create", selector: "fieldset input" },
+  { name: "admin-staff-create", path: "/members/create", selector: "[role=radiogroup]" },
   { name: "admin-performances", path: "/performances", selector: "tbody time" },
   {
     name: "admin-performance",
@@ -24,14 +28,14 @@ const pages = [
     path: "/performances/kyz-zhibek-almaty-1",
     selector: "input[inputmode=numeric]",
   },
-  { name: "admin-staff", path: "/members", selector: "tbody b" },
+  { name: "admin-staff", path: "/members?sort=name&order=DESC", selector: "tbody b" },
   { name: "admin-staff-edit", path: "/members/staff-support", selector: "[role=radiogroup]" },
 ];
 
 describeAdminVariants(() => {
   test("sign-in", async ({ page, openAdmin, capture }) => {
     await openAdmin(null);
-    await page.getByRole("textbox").fill("saule@example.kz");
+    await page.getByRole("textbox").fill(createEmailAddress("saule"));
     await capture("admin-sign-in");
 
     await page.keyboard.press("Enter");
@@ -60,6 +64,30 @@ describeAdminVariants(() => {
     await page.getByRole("button", { name: /Cancel performance|Отменить показ/ }).click();
     await expect(dialogTotals).toBeVisible();
     await capture("admin-cancel");
+
+    await page.keyboard.press("Escape");
+    await page.getByRole("button", { name: /^(Duplicate|Дублировать)$/ }).click();
+    await capture("admin-duplicate");
+  });
+
+  test("the end of long forms", async ({ page, openAdmin, capture }) => {
+    for (const [name, path] of [
+      ["admin-show-edit-end", "/shows/kyz-zhibek"],
+      ["admin-performance-edit-end", "/performances/kyz-zhibek-almaty-1"],
+    ] as const) {
+      await openAdmin("admin", path);
+      await expect(page.locator("main time, input[inputmode=numeric]").last()).toBeVisible();
+      await page.evaluate(() => scrollTo(0, document.body.scrollHeight));
+      await capture(name);
+    }
+  });
+
+  test("an invalid form", async ({ page, openAdmin, capture }) => {
+    await openAdmin("admin", "/members/create");
+    await page.locator("[name=email]").fill("saule@");
+    await page.keyboard.press("Enter");
+    await expect(page.locator("[name=email]")).toHaveAttribute("aria-invalid", "true");
+    await capture("admin-form-invalid");
   });
 
   test("audit log", async ({ page, api, signInStaff, openAdmin, capture }) => {
@@ -79,5 +107,12 @@ describeAdminVariants(() => {
     await openAdmin("admin", "/performances");
     await expect(page.locator("tbody time").first()).toBeVisible();
     await capture("admin-tablet-dark");
+
+    await openAdmin("admin", "/performances/kyz-zhibek-almaty-1");
+    await expect(page.locator("input[inputmode=numeric]").first()).toBeVisible();
+    await capture("admin-tablet-dark-form");
+
+    await page.getByRole("button", { name: /^(Menu|Меню)$/ }).click();
+    await capture("admin-tablet-dark-menu");
   });
 });

@@ -16,4 +16,18 @@ describeAdminVariants(() => {
       await capture(`admin-${name}`);
     });
   }
+
+  test("capped total", async ({ page, openAdmin, capture }) => {
+    await openAdmin("admin", "/ledger");
+    await page.getByRole("button", { name: /^365/ }).click();
+    await page.getByText(/1\s000\+/).scrollIntoViewIfNeeded();
+    await capture("admin-ledger-capped-total");
+  });
+
+  test("refunds", async ({ page, openAdmin, capture }) => {
+    await openAdmin("admin", "/ledger");
+    await page.getByRole("tab").last().click();
+    await expect(page.getByRole("table")).toContainText("−");
+    await capture("admin-ledger-refunds");
+  });
 });
