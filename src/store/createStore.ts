@@ -26,6 +26,12 @@ const rootReducer = combineSlices(
   toastSlice,
 );
 
+/** The slices that are stored under the viewer's own keys. */
+const PRIVATE_SLICES = [
+  ["purchase", PURCHASE_STORAGE_NAME],
+  ["tickets", TICKETS_STORAGE_NAME],
+] as const;
+
 type ThunkDependencies = { services: AppServices; queryClient: QueryClient };
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -44,22 +50,16 @@ export function createStore(dependencies: ThunkDependencies): AppStore {
     predicate: (_action, state, previousState) => state.settings !== previousState.settings,
     effect: (_action, { getState }) => writeJson(storageKeys.settings, getState().settings),
   });
-  persistence.startListening({
-    predicate: (_action, state, previousState) => state.purchase !== previousState.purchase,
-    effect: async (_action, { getState }) => {
-      const { session, purchase } = getState();
-      if (session.userId)
-        await writeJson(getPrivateKey(session.userId, PURCHASE_STORAGE_NAME), purchase);
-    },
-  });
-  persistence.startListening({
-    predicate: (_action, state, previousState) => state.tickets !== previousState.tickets,
-    effect: async (_action, { getState }) => {
-      const { session, tickets } = getState();
-      if (session.userId)
-        await writeJson(getPrivateKey(session.userId, TICKETS_STORAGE_NAME), tickets);
-    },
-  });
+  for (const [sliceName, storageName] of PRIVATE_SLICES) {
+    persistence.startListening({
+      predicate: (_action, state, previousState) => state[sliceName] !== previousState[sliceName],
+      effect: async (_action, { getState }) => {
+        const state = getState();
+        const { userId } = state.session;
+        if (userId) await writeJson(getPrivateKey(userId, storageName), state[sliceName]);
+      },
+    });
+  }
 
   return configureStore({
     reducer: rootReducer,

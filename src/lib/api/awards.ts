@@ -1,9 +1,9 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useSession } from "@/hooks/useSession";
 import { getAwardOptions, listMyAwardsOptions } from "./generated/@tanstack/react-query.gen";
 import type { AwardSeason, ViewerAward } from "./generated/types.gen";
-import { PERSIST_PRIVATE, PERSIST_PUBLIC } from "./queryClient";
+import { PERSIST_PUBLIC } from "./queryClient";
 import { selectItems } from "./selectItems";
+import { useViewerQueryOptions } from "./useViewerQueryOptions";
 
 /** The data is null until the first season starts. */
 export function useCurrentSeason(): UseQueryResult<AwardSeason | null> {
@@ -11,11 +11,5 @@ export function useCurrentSeason(): UseQueryResult<AwardSeason | null> {
 }
 
 export function useMyAwards(): UseQueryResult<ViewerAward[]> {
-  const { isSignedIn } = useSession();
-  return useQuery({
-    ...listMyAwardsOptions(),
-    ...PERSIST_PRIVATE,
-    enabled: isSignedIn,
-    select: selectItems,
-  });
+  return useQuery({ ...listMyAwardsOptions(), ...useViewerQueryOptions(), select: selectItems });
 }

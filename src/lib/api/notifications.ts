@@ -13,7 +13,7 @@ import {
 } from "./generated/@tanstack/react-query.gen";
 import { markNotificationsRead } from "./generated/sdk.gen";
 import type { InboxNotification, NotificationPage } from "./generated/types.gen";
-import { PERSIST_PRIVATE } from "./queryClient";
+import { useViewerQueryOptions } from "./useViewerQueryOptions";
 
 export type Inbox = { notifications: InboxNotification[]; unreadCount: number };
 
@@ -26,11 +26,9 @@ function joinPages({ pages }: InfiniteData<NotificationPage>): Inbox {
 
 /** Newest first. */
 export function useInbox(): UseInfiniteQueryResult<Inbox> {
-  const { isSignedIn } = useSession();
   return useInfiniteQuery({
     ...listNotificationsInfiniteOptions(),
-    ...PERSIST_PRIVATE,
-    enabled: isSignedIn,
+    ...useViewerQueryOptions(),
     staleTime: 0,
     initialPageParam: {},
     getNextPageParam: (page) => page.nextCursor,

@@ -32,6 +32,7 @@ import {
 import type { AuthorBlock, Post, PostInput, PostingStatus, PostPage } from "./generated/types.gen";
 import { PERSIST_PRIVATE } from "./queryClient";
 import { selectItems } from "./selectItems";
+import { useViewerQueryOptions } from "./useViewerQueryOptions";
 
 export type Discussion = { posts: Post[]; total: number };
 
@@ -127,11 +128,9 @@ export function useBlockPostAuthor(): UseMutationResult<unknown, Error, string> 
 }
 
 export function useAuthorBlocks(): UseQueryResult<AuthorBlock[]> {
-  const { isSignedIn } = useSession();
   return useQuery({
     ...listAuthorBlocksOptions(),
-    ...PERSIST_PRIVATE,
-    enabled: isSignedIn,
+    ...useViewerQueryOptions(),
     select: selectItems,
   });
 }

@@ -5,15 +5,13 @@ import {
   type UseQueryResult,
   type UseMutationResult,
 } from "@tanstack/react-query";
-import { useSession } from "@/hooks/useSession";
 import { getProfileOptions } from "./generated/@tanstack/react-query.gen";
 import { updateProfile } from "./generated/sdk.gen";
 import type { Profile, ProfileChanges } from "./generated/types.gen";
-import { PERSIST_PRIVATE } from "./queryClient";
+import { useViewerQueryOptions } from "./useViewerQueryOptions";
 
 export function useProfile(): UseQueryResult<Profile> {
-  const { isSignedIn } = useSession();
-  return useQuery({ ...getProfileOptions(), ...PERSIST_PRIVATE, enabled: isSignedIn });
+  return useQuery({ ...getProfileOptions(), ...useViewerQueryOptions() });
 }
 
 export function useUpdateProfile(): UseMutationResult<Profile, Error, ProfileChanges> {

@@ -5,21 +5,14 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { useSession } from "@/hooks/useSession";
 import { listPromptsOptions } from "./generated/@tanstack/react-query.gen";
 import { dismissPrompt } from "./generated/sdk.gen";
 import type { Prompt } from "./generated/types.gen";
-import { PERSIST_PRIVATE } from "./queryClient";
 import { selectItems } from "./selectItems";
+import { useViewerQueryOptions } from "./useViewerQueryOptions";
 
 export function usePrompts(): UseQueryResult<Prompt[]> {
-  const { isSignedIn } = useSession();
-  return useQuery({
-    ...listPromptsOptions(),
-    ...PERSIST_PRIVATE,
-    enabled: isSignedIn,
-    select: selectItems,
-  });
+  return useQuery({ ...listPromptsOptions(), ...useViewerQueryOptions(), select: selectItems });
 }
 
 export function useDismissPrompts(): UseMutationResult<unknown, Error, Prompt[]> {

@@ -11,16 +11,12 @@ import {
   listSeatAlertsOptions,
 } from "./generated/@tanstack/react-query.gen";
 import { createSeatAlert, deleteSeatAlert } from "./generated/sdk.gen";
-import { PERSIST_PRIVATE } from "./queryClient";
+import { useViewerQueryOptions } from "./useViewerQueryOptions";
 
 /** False for a guest. */
 export function useHasSeatAlert(performanceId: string): boolean {
   const { isSignedIn } = useSession();
-  const { data } = useQuery({
-    ...listSeatAlertsOptions(),
-    ...PERSIST_PRIVATE,
-    enabled: isSignedIn,
-  });
+  const { data } = useQuery({ ...listSeatAlertsOptions(), ...useViewerQueryOptions() });
   const alerts = isSignedIn && data ? data.items : [];
   return alerts.some((alert) => alert.performanceId === performanceId);
 }

@@ -23,19 +23,17 @@ import type {
   SupportThread,
   SupportThreadInput,
 } from "./generated/types.gen";
-import { PERSIST_PRIVATE } from "./queryClient";
 import { selectItems } from "./selectItems";
 import { useListItemAsInitialData } from "./useListItemAsInitialData";
+import { useViewerQueryOptions } from "./useViewerQueryOptions";
 
 const THREAD_POLL_INTERVAL_MS = 5000;
 
 /** The most recently active first. */
 export function useSupportThreads(): UseQueryResult<SupportThread[]> {
-  const { isSignedIn } = useSession();
   return useQuery({
     ...listSupportThreadsOptions(),
-    ...PERSIST_PRIVATE,
-    enabled: isSignedIn,
+    ...useViewerQueryOptions(),
     select: selectItems,
   });
 }

@@ -6,7 +6,6 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { useSession } from "@/hooks/useSession";
 import {
   getProfileOptions,
   listMyVotesOptions,
@@ -14,8 +13,9 @@ import {
 } from "./generated/@tanstack/react-query.gen";
 import { castVote, withdrawVote } from "./generated/sdk.gen";
 import type { Vote, VoteTotal } from "./generated/types.gen";
-import { PERSIST_PRIVATE, PERSIST_PUBLIC } from "./queryClient";
+import { PERSIST_PUBLIC } from "./queryClient";
 import { selectItems } from "./selectItems";
+import { useViewerQueryOptions } from "./useViewerQueryOptions";
 
 export function useVoteTotals(): UseQueryResult<VoteTotal[]> {
   return useQuery({ ...listVoteTotalsOptions(), ...PERSIST_PUBLIC, select: selectItems });
@@ -23,13 +23,7 @@ export function useVoteTotals(): UseQueryResult<VoteTotal[]> {
 
 /** The latest first. */
 export function useMyVotes(): UseQueryResult<Vote[]> {
-  const { isSignedIn } = useSession();
-  return useQuery({
-    ...listMyVotesOptions(),
-    ...PERSIST_PRIVATE,
-    enabled: isSignedIn,
-    select: selectItems,
-  });
+  return useQuery({ ...listMyVotesOptions(), ...useViewerQueryOptions(), select: selectItems });
 }
 
 export function useCastVote(): UseMutationResult<Vote, Error, { showId: string; cityId: string }> {
