@@ -10,7 +10,7 @@ beforeAll(() => i18n.changeLanguage("en"));
 
 it.each([
   [
-    "a refusal",
+    "a rejected request",
     createResponseError(409, { message: "Seat no longer available" }),
     /^Seat no longer available$/,
   ],

@@ -109,7 +109,7 @@ describe("against a brute-force search", () => {
     );
   }
 
-  const sum = (values) => values.reduce((total, value) => total + value, 0);
+  const sumValues = (values) => values.reduce((total, value) => total + value, 0);
   const areNeighbours = (first, second) =>
     first.y === second.y && Math.abs(first.x - second.x) === 30;
 
@@ -131,14 +131,14 @@ describe("against a brute-force search", () => {
     return (
       wheelchairCount * 1e7 +
       (leavesSingle ? 1e6 : 0) +
-      sum(group.map((seat) => getSeatCost(layout, seat)))
+      sumValues(group.map((seat) => getSeatCost(layout, seat)))
     );
   }
 
   function rankSplit(request, group) {
     const anchors = group.filter((seat) => seat.isWheelchairSpace || !request.needsWheelchairSpace);
     return Math.min(
-      ...anchors.map((anchor) => sum(group.map((seat) => getDistance(seat, anchor)))),
+      ...anchors.map((anchor) => sumValues(group.map((seat) => getDistance(seat, anchor)))),
     );
   }
 
@@ -152,13 +152,13 @@ describe("against a brute-force search", () => {
 
         const isSplit = blocks.length === 0;
         const candidates = isSplit ? groups : blocks;
-        const rank = (group) => (isSplit ? rankSplit(request, group) : rankBlock(sale, group));
+        const getRank = (group) => (isSplit ? rankSplit(request, group) : rankBlock(sale, group));
         expect(suggestion.isSplit).toBe(isSplit);
         expect(
           candidates.some((group) => group.every((seat) => suggestion.seats.includes(seat))),
         ).toBe(true);
         expect(suggestion.seats).toHaveLength(request.count);
-        expect(rank(suggestion.seats)).toBeCloseTo(Math.min(...candidates.map(rank)));
+        expect(getRank(suggestion.seats)).toBeCloseTo(Math.min(...candidates.map(getRank)));
       }),
       { seed: 2027, numRuns: 1000 },
     );

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { SCANS_QUERY_KEY, useRecords } from "../hooks/useRecords.ts";
-import { describeRefusal } from "../lib/describeScan.ts";
+import { describeRejection } from "../lib/describeScan.ts";
 import { getMessages } from "../messages.ts";
 import { updateRecord } from "../offline/database.ts";
 import { ScanRow } from "./ScanRow.tsx";
@@ -27,7 +27,7 @@ export function Conflicts(): ReactElement | null {
       <p className="secondary">{messages.conflictsHint}</p>
       <ul>
         {conflicts.map((scan) => (
-          <ScanRow key={scan.checkIn.id} scan={scan} note={describeRefusal(scan.checkIn)} />
+          <ScanRow key={scan.checkIn.id} scan={scan} note={describeRejection(scan.checkIn)} />
         ))}
       </ul>
       <button className="button" onClick={() => dismissal.mutate()}>

@@ -1,6 +1,6 @@
 import { CloudOff } from "lucide-react";
 import { type ReactElement, useEffect } from "react";
-import { describeRefusal, getTone, iconByTone } from "../lib/describeScan.ts";
+import { describeRejection, getTone, iconByTone } from "../lib/describeScan.ts";
 import { getMessages } from "../messages.ts";
 import type { ScanRecord } from "../offline/types.ts";
 
@@ -15,7 +15,7 @@ export function ResultScreen({ record, error, onClose }: Props): ReactElement {
   const checkIn = record?.checkIn;
   const tone = checkIn ? getTone(checkIn.result) : "danger";
   const title = checkIn ? messages.titles[checkIn.result] : messages.failed;
-  const description = checkIn ? describeRefusal(checkIn) : error?.message;
+  const description = checkIn ? describeRejection(checkIn) : error?.message;
   const Icon = iconByTone[tone];
 
   useEffect(() => {

@@ -30,8 +30,13 @@ export function describeSeat({ ticket }: CheckIn): string {
   return ticket ? getMessages().door.seat(ticket.section, ticket.row, ticket.label) : "";
 }
 
-/** Explains a refusal. Empty for an accepted ticket. */
-export function describeRefusal({ result, ticket, otherPerformance, wasOffline }: CheckIn): string {
+/** Describes a rejected scan. Empty for an accepted ticket. */
+export function describeRejection({
+  result,
+  ticket,
+  otherPerformance,
+  wasOffline,
+}: CheckIn): string {
   const messages = getMessages().result;
   switch (result) {
     case "accepted":

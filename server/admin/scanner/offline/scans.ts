@@ -19,7 +19,7 @@ import type { ScanRecord } from "./types.ts";
 
 type Scan = NonNullable<CheckInTicketData["body"]>;
 
-// Short, because a viewer is waiting and the device can decide by itself.
+// Short, because the offline check is available as a fallback.
 const SCAN_TIMEOUT_MS = 3000;
 export const REQUEST_TIMEOUT_MS = 15_000;
 

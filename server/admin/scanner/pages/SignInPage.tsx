@@ -32,7 +32,7 @@ export function SignInPage({
     if (!step.isPending) step.mutate();
   }
 
-  function restart(): void {
+  function returnToEmailStep(): void {
     setCode("");
     codeRequest.reset();
     verification.reset();
@@ -76,7 +76,7 @@ export function SignInPage({
         {isCodeSent ? messages.verify : messages.sendCode}
       </button>
       {isCodeSent && (
-        <button type="button" className="link" onClick={restart}>
+        <button type="button" className="link" onClick={returnToEmailStep}>
           {messages.back}
         </button>
       )}

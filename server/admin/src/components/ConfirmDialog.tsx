@@ -47,7 +47,7 @@ export function ConfirmDialog({
     onSuccess: onClose,
   });
 
-  function submit(event: FormEvent): void {
+  function handleSubmit(event: FormEvent): void {
     event.preventDefault();
     // React events bubble through the portal and would also submit an enclosing form.
     event.stopPropagation();
@@ -56,7 +56,7 @@ export function ConfirmDialog({
 
   return (
     <Dialog open fullWidth maxWidth="sm" onClose={confirmation.isPending ? undefined : onClose}>
-      <form onSubmit={submit}>
+      <form onSubmit={handleSubmit}>
         <DialogTitle sx={{ overflowWrap: "anywhere" }}>{title}</DialogTitle>
         <DialogContent sx={{ pt: 1 }}>
           <Stack spacing={2}>

@@ -5,7 +5,7 @@ export function normalizeEmail(input: string): string {
   return input.trim().toLowerCase();
 }
 
-/** Catches typing slips only; the server decides whether an address is valid. */
+/** Catches typos only; the server validates the address. */
 export function getEmailErrorKey(input: string): "emailRequired" | "emailInvalid" | null {
   const email = normalizeEmail(input);
   if (email === "") return "emailRequired";

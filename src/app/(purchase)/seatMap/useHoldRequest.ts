@@ -14,7 +14,7 @@ import type { SeatSelection } from "./useSeatSelection";
 
 export type HoldRequest = {
   /** Holds the seats, after sign-in for a guest, and opens Checkout. */
-  submit: (selection: SeatSelection) => void;
+  submitSelection: (selection: SeatSelection) => void;
   isPending: boolean;
   /** The request got no response, so the server may hold the seats. Repeating it returns that hold. */
   isUnconfirmed: boolean;
@@ -33,7 +33,7 @@ export function useHoldRequest(performanceId: string, layout: HallLayout): HoldR
   const { mutate: createHold, isPending, error } = useCreateHold(performanceId);
   const { secondsLeft: waitSeconds, start: startWait } = useCountdown();
 
-  function submit({ seats, removeTakenSeats }: SeatSelection): void {
+  function submitSelection({ seats, removeTakenSeats }: SeatSelection): void {
     function handleError(failure: Error): void {
       startWait(getRetryAfterSeconds(failure) ?? 0);
       if (!isSeatConflict(failure)) return;
@@ -55,5 +55,5 @@ export function useHoldRequest(performanceId: string, layout: HallLayout): HoldR
 
   const errorMessage = error && !isSeatConflict(error) ? getErrorMessage(error) : undefined;
   const isUnconfirmed = error !== null && getErrorStatus(error) === undefined;
-  return { submit, isPending, isUnconfirmed, errorMessage, waitSeconds };
+  return { submitSelection, isPending, isUnconfirmed, errorMessage, waitSeconds };
 }

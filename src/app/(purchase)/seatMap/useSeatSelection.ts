@@ -62,7 +62,7 @@ export function useSeatSelection({
     if (removesTakenSeats && takenSeats.length > 0) removeTakenSeats(takenSeats);
   }, [seats, offer, removesTakenSeats, removeTakenSeats]);
 
-  function refuseSeat(message: string): void {
+  function rejectSeat(message: string): void {
     void notificationAsync(NotificationFeedbackType.Warning);
     showToast(message, "error");
   }
@@ -70,9 +70,9 @@ export function useSeatSelection({
   function toggleSeat(seat: HallSeat): void {
     const isSelected = seats.includes(seat);
     const status = offer.getStatus(seat);
-    if (!isSelected && status !== "free") return refuseSeat(t(`unavailable.${status}`));
+    if (!isSelected && status !== "free") return rejectSeat(t(`unavailable.${status}`));
     if (!isSelected && seats.length >= MAX_SEATS_PER_ORDER)
-      return refuseSeat(t("limit", { max: MAX_SEATS_PER_ORDER }));
+      return rejectSeat(t("limit", { max: MAX_SEATS_PER_ORDER }));
 
     void selectionAsync();
     setSeats(isSelected ? seats.filter((other) => other !== seat) : [...seats, seat]);

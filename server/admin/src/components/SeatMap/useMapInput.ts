@@ -97,7 +97,7 @@ export function useMapInput<Seat extends MapSeat>(options: Options<Seat>): MapIn
       const seat = activeSeat ? findNeighbour(model.seats, activeSeat, direction) : model.seats[0];
       if (seat) {
         setActiveSeatId(seat.seatId);
-        controls.reveal(seat);
+        controls.revealPoint(seat);
       }
     } else if (activeSeat && (event.key === " " || event.key === "Enter")) {
       selectSeats([activeSeat], "toggle");

@@ -19,7 +19,7 @@ export type ViewportControls = {
   zoom: (factor: number) => void;
   fit: () => void;
   /** Centres the view on a hall point that is outside it. */
-  reveal: (point: Point) => void;
+  revealPoint: (point: Point) => void;
 };
 
 /** The view stays fitted to `bounds` until the user zooms or pans. */
@@ -54,15 +54,15 @@ export function useViewport(
     );
     observer.observe(canvas);
     // React's own wheel listener is passive, so it cannot stop the page from zooming.
-    const listener = (event: WheelEvent): void => handleWheel(event);
-    canvas.addEventListener("wheel", listener, { passive: false });
+    const wheelListener = (event: WheelEvent): void => handleWheel(event);
+    canvas.addEventListener("wheel", wheelListener, { passive: false });
     return () => {
       observer.disconnect();
-      canvas.removeEventListener("wheel", listener);
+      canvas.removeEventListener("wheel", wheelListener);
     };
   }, [canvasRef]);
 
-  function reveal(point: Point): void {
+  function revealPoint(point: Point): void {
     const { x, y } = toPixel(viewport, point);
     if (x > 0 && x < size.width && y > 0 && y < size.height) return;
     setViewport(panViewport(viewport, { x: center.x - x, y: center.y - y }));
@@ -74,6 +74,6 @@ export function useViewport(
     setViewport,
     zoom: (factor) => setViewport(zoomViewport(viewport, factor, center)),
     fit: () => setViewport(undefined),
-    reveal,
+    revealPoint,
   };
 }

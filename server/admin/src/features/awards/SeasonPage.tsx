@@ -43,9 +43,9 @@ export function SeasonPage(): ReactElement {
 
   if (!season || !ranking) {
     const error = seasonQuery.error ?? rankingQuery.error;
-    const refetch = (): Promise<unknown> =>
+    const refetchQueries = (): Promise<unknown> =>
       Promise.all([seasonQuery.refetch(), rankingQuery.refetch()]);
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
+    return error ? <ErrorState error={error} onRetry={refetchQueries} /> : <LoadingState />;
   }
 
   const pageProps = {

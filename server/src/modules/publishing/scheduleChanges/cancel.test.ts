@@ -4,7 +4,7 @@ import { createAdminClient } from "../../../../test/publishing.ts";
 import { createPaidOrder, getOrder } from "../../../../test/purchases.ts";
 import { MINUTE_MS } from "../../../lib/clock.ts";
 
-function cancel(admin, performance, body = {}) {
+function cancelPerformance(admin, performance, body = {}) {
   return admin.post(`/staff/performances/${performance.id}/cancel`).send(body);
 }
 
@@ -21,7 +21,7 @@ it("stops sales", async () => {
   const { app, admin } = await createAdminClient();
   const performance = await createPerformance(app);
 
-  await cancel(admin, performance).expect(204);
+  await cancelPerformance(admin, performance).expect(204);
 
   await app
     .request(await createViewer(app))
@@ -35,7 +35,7 @@ it("refunds every order by default", async () => {
   const { performance } = await createPaidOrder(app, { seatIds: ["s1", "s2"] });
   await createPaidOrder(app, { performance, seatIds: ["s3"] });
 
-  await cancel(admin, performance).expect(204);
+  await cancelPerformance(admin, performance).expect(204);
   await app.runBackgroundWork();
 
   expect(await getProgress(admin, performance)).toEqual({
@@ -51,7 +51,7 @@ it("tells a holder the amount that is being returned", async () => {
   const { app, admin } = await createAdminClient();
   const { performance, viewer } = await createPaidOrder(app, { seatIds: ["s1", "s2"] });
 
-  await cancel(admin, performance).expect(204);
+  await cancelPerformance(admin, performance).expect(204);
   await app.runBackgroundWork();
 
   expect(listNotices(app)).toMatchObject([
@@ -63,7 +63,7 @@ it("leaves the refund to the viewer when refundAllOrders is false", async () => 
   const { app, admin } = await createAdminClient();
   const { performance, viewer, order } = await createPaidOrder(app);
 
-  await cancel(admin, performance, { refundAllOrders: false }).expect(204);
+  await cancelPerformance(admin, performance, { refundAllOrders: false }).expect(204);
   await app.runBackgroundWork();
 
   expect((await getOrder(app, viewer, order.id)).status).toBe("paid");
@@ -75,7 +75,7 @@ it("leaves the refund to the viewer when refundAllOrders is false", async () => 
 it("refunds every order when staff start it later", async () => {
   const { app, admin } = await createAdminClient();
   const { performance, viewer, order } = await createPaidOrder(app);
-  await cancel(admin, performance, { refundAllOrders: false }).expect(204);
+  await cancelPerformance(admin, performance, { refundAllOrders: false }).expect(204);
 
   await admin.post(`/staff/performances/${performance.id}/refund-all`).expect(202);
   await app.runBackgroundWork();
@@ -96,7 +96,7 @@ it("lists a failed refund until a retry succeeds", async () => {
   const { app, admin } = await createAdminClient();
   const { performance, order } = await createPaidOrder(app);
   app.provider.setFaultPolicy(() => "unavailable");
-  await cancel(admin, performance).expect(204);
+  await cancelPerformance(admin, performance).expect(204);
   await app.runBackgroundWork();
   expect((await getProgress(admin, performance)).failures).toMatchObject([
     { orderId: order.id, errorCode: "unavailable" },
@@ -115,7 +115,7 @@ it("notifies a holder once when two cancellations arrive in parallel", async () 
   const { app, admin } = await createAdminClient();
   const { performance } = await createPaidOrder(app);
 
-  await Promise.all([cancel(admin, performance), cancel(admin, performance)]);
+  await Promise.all([cancelPerformance(admin, performance), cancelPerformance(admin, performance)]);
   await app.runBackgroundWork();
 
   expect(listNotices(app)).toHaveLength(1);

@@ -11,7 +11,7 @@ import { createPaidOrder, createPendingOrder, getTickets } from "../../../../tes
 import { shows } from "../../../db/schema/catalog.ts";
 import { notifications } from "../../../db/schema/notifications.ts";
 
-function reschedule(admin, performance, localStartsAt = "2027-03-20T19:00") {
+function reschedulePerformance(admin, performance, localStartsAt = "2027-03-20T19:00") {
   return admin.post(`/staff/performances/${performance.id}/reschedule`).send({ localStartsAt });
 }
 
@@ -36,7 +36,7 @@ it("records the new and the previous start", async () => {
   const { app, admin } = await createAdminClient();
   const performance = await createPerformance(app);
 
-  await reschedule(admin, performance).expect(204);
+  await reschedulePerformance(admin, performance).expect(204);
 
   expect((await app.request().get("/performances")).body.items).toMatchObject([
     {
@@ -51,7 +51,7 @@ it("keeps seats and QR codes", async () => {
   const { app, admin } = await createAdminClient();
   const { performance, viewer, tickets } = await createPaidOrder(app);
 
-  await reschedule(admin, performance).expect(204);
+  await reschedulePerformance(admin, performance).expect(204);
 
   expect(await getTickets(app, viewer)).toMatchObject([
     { seatId: "s1", qrPayload: tickets[0].qrPayload, status: "valid" },
@@ -62,7 +62,7 @@ it("moves the refund deadline", async () => {
   const { app, admin } = await createAdminClient();
   const { performance, viewer, order } = await createPaidOrder(app);
 
-  await reschedule(admin, performance, "2027-03-03T19:00").expect(204);
+  await reschedulePerformance(admin, performance, "2027-03-03T19:00").expect(204);
 
   await app.request(viewer).post(`/orders/${order.id}/refund`).expect(409);
 });
@@ -72,9 +72,11 @@ it.each(["2027-03-01T14:59", "2027-03-11T15:00"])(
   async (localStartsAt) => {
     const { app, admin } = await createAdminClient();
 
-    const response = await reschedule(admin, await createPerformance(app), localStartsAt).expect(
-      400,
-    );
+    const response = await reschedulePerformance(
+      admin,
+      await createPerformance(app),
+      localStartsAt,
+    ).expect(400);
 
     expect(response.body.fields).toHaveProperty("localStartsAt");
   },
@@ -83,7 +85,9 @@ it.each(["2027-03-01T14:59", "2027-03-11T15:00"])(
 it("refuses to reschedule a cancelled performance", async () => {
   const { app, admin } = await createAdminClient();
 
-  await reschedule(admin, await createPerformance(app, { status: "cancelled" })).expect(409);
+  await reschedulePerformance(admin, await createPerformance(app, { status: "cancelled" })).expect(
+    409,
+  );
 });
 
 it.each([
@@ -93,7 +97,9 @@ it.each([
   const { app, admin } = await createAdminClient();
   const startsAt = subHours(app.clock.now(), hourCount);
 
-  await reschedule(admin, await createPerformance(app, { startsAt })).expect(expectedStatus);
+  await reschedulePerformance(admin, await createPerformance(app, { startsAt })).expect(
+    expectedStatus,
+  );
 });
 
 it("e-mails both venue times and the refund deadline in the viewer's language", async () => {
@@ -102,7 +108,7 @@ it("e-mails both venue times and the refund deadline in the viewer's language", 
   const performance = await createPerformance(app, { cityId: city.id });
   await createPaidOrder(app, { performance, viewer: await createViewer(app, { locale: "ru" }) });
 
-  await reschedule(admin, performance).expect(204);
+  await reschedulePerformance(admin, performance).expect(204);
 
   const [email] = await deliverNotices(app, "перенесён");
   expect(email.text).toContain("Новая дата: суббота, 20 марта 2027, 19:00");
@@ -114,7 +120,7 @@ it("points to support when the new start leaves no time for a refund", async () 
   const { app, admin } = await createAdminClient();
   const { performance } = await createPaidOrder(app);
 
-  await reschedule(admin, performance, "2027-03-03T19:00").expect(204);
+  await reschedulePerformance(admin, performance, "2027-03-03T19:00").expect(204);
 
   expect(await deliverNotices(app)).toMatchObject([
     { text: expect.stringContaining("write to Support") },
@@ -128,7 +134,7 @@ it("sends one e-mail and one notification per holder, whatever the toggles", asy
   await createPaidOrder(app, { performance, viewer, seatIds: ["s2"] });
   await createPendingOrder(app, { performance, seatIds: ["s3"] });
 
-  await reschedule(admin, performance).expect(204);
+  await reschedulePerformance(admin, performance).expect(204);
 
   expect(await deliverNotices(app)).toMatchObject([{ to: viewer.email }]);
   expect(await app.db.select().from(notifications)).toMatchObject([
@@ -140,8 +146,8 @@ it("skips a notice that a later reschedule has replaced", async () => {
   const { app, admin } = await createAdminClient();
   const { performance } = await createPaidOrder(app);
 
-  await reschedule(admin, performance, "2027-03-20T19:00").expect(204);
-  await reschedule(admin, performance, "2027-03-21T19:00").expect(204);
+  await reschedulePerformance(admin, performance, "2027-03-20T19:00").expect(204);
+  await reschedulePerformance(admin, performance, "2027-03-21T19:00").expect(204);
 
   expect(await deliverNotices(app)).toMatchObject([
     { text: expect.stringContaining("New date: Sunday 21 March") },
@@ -155,7 +161,7 @@ it("escapes markup in the title of an e-mail", async () => {
     performance: await createPerformance(app, { showId: show.id }),
   });
 
-  await reschedule(admin, performance).expect(204);
+  await reschedulePerformance(admin, performance).expect(204);
 
   const [email] = await deliverNotices(app);
   expect(email.html).toContain("&lt;i&gt;Hamlet");
@@ -167,7 +173,7 @@ it("refuses to give an unpublished show valid future tickets", async () => {
   const { performance } = await createPaidOrder(app);
   await app.db.update(shows).set({ published: false });
 
-  const response = await reschedule(admin, performance);
+  const response = await reschedulePerformance(admin, performance);
 
   expect([response.status, response.body.code]).toEqual([409, "show_not_published"]);
 });

@@ -57,7 +57,7 @@ export const announceShowJob: Job<TourStop> = {
     await runTransaction(db, (tx) =>
       createNotifications(tx, {
         userIds,
-        // The year makes a later tour news again, while republishing repeats nothing.
+        // The key includes the year: a later tour is announced again, and republishing is not.
         eventKey: `new_show:${showId}:${cityId}:${startsAt.getUTCFullYear()}`,
         topic: "new_shows",
         title: createTranslations((locale) =>

@@ -24,7 +24,7 @@ const unsupportedPosterError: ErrorDefinition = {
   },
 };
 
-/** Judges the file by its content, not its name. Returns null for another format or a damaged image. */
+/** Detects the format from the content, not the file name. Returns null for another format or a damaged image. */
 async function decodePoster(content: Buffer): Promise<PosterImages | null> {
   try {
     const { format } = await sharp(content).metadata();

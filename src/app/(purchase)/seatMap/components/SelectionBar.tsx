@@ -68,7 +68,7 @@ export default function SelectionBar({ selection, offer, holdRequest }: Props): 
         label={seats.length > 0 ? `${t("continue")} · ${formatKzt(totalKzt)}` : t("continue")}
         isDisabled={seats.length === 0 || !isOnline || waitSeconds > 0}
         isBusy={holdRequest.isPending}
-        onPress={() => holdRequest.submit(selection)}
+        onPress={() => holdRequest.submitSelection(selection)}
       />
     </StickyAction>
   );

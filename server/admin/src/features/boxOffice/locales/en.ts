@@ -138,7 +138,7 @@ export const en = {
         refunded: "Refund completed",
         withdrawn: "Invitation withdrawn",
       },
-      refusals: {
+      rejections: {
         already_used: "Refused at the door: already used",
         other_performance: "Refused at the door: other performance",
         refunded: "Refused at the door: refunded",

@@ -149,7 +149,7 @@ export const ru: typeof en = {
         refunded: "Возврат завершён",
         withdrawn: "Приглашение отозвано",
       },
-      refusals: {
+      rejections: {
         already_used: "Отказ на входе: уже использован",
         other_performance: "Отказ на входе: другой показ",
         refunded: "Отказ на входе: билет возвращён",

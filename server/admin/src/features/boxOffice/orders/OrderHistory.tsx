@@ -6,12 +6,12 @@ import { Section } from "../../../components/Section.tsx";
 import { formatLocalTime } from "../../../lib/formatTime.ts";
 import { useColors } from "../../../theme/useColors.ts";
 
-function isRefusal({ scanResult }: OrderEvent): boolean {
+function isRejectedScan({ scanResult }: OrderEvent): boolean {
   return scanResult !== undefined && scanResult !== "accepted";
 }
 
 function getTitleKey(event: OrderEvent, isInvitation: boolean): string {
-  if (isRefusal(event)) return `boxOffice.history.refusals.${event.scanResult}`;
+  if (isRejectedScan(event)) return `boxOffice.history.rejections.${event.scanResult}`;
   const isWithdrawal = isInvitation && event.type === "refund_requested";
   return `boxOffice.history.events.${isWithdrawal ? "withdrawn" : event.type}`;
 }
@@ -54,7 +54,7 @@ export function OrderHistory({ order }: { order: StaffOrder }): ReactElement {
               left={0}
               p="5px"
               borderRadius="50%"
-              bgcolor={isRefusal(event) ? colors.danger : colors.brand}
+              bgcolor={isRejectedScan(event) ? colors.danger : colors.brand}
             />
             <Typography fontWeight={600}>{translate(getTitleKey(event, isInvitation))}</Typography>
             <Typography variant="body2" color="textSecondary" sx={{ overflowWrap: "anywhere" }}>
