@@ -28,3 +28,8 @@ export function bindParameter(name: string): SQL {
 export function matchAnyOf(column: Column, name: string): SQL {
   return sql`${column} in (${sql.placeholder(name)})`;
 }
+
+/** For each row, the element of the `valuesName` array at the index of `column` in the `keysName` array. */
+export function lookUpValue(column: Column, keysName: string, valuesName: string): SQL {
+  return sql`elt(field(${column}, ${sql.placeholder(keysName)}), ${sql.placeholder(valuesName)})`;
+}

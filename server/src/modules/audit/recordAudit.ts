@@ -1,6 +1,4 @@
-import { sql } from "drizzle-orm";
 import { type AuditDetails, auditEntries } from "../../db/schema/audit.ts";
-import { bindParameter, defineStatement } from "../../db/statement.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { createId } from "../../lib/ids.ts";
 
@@ -58,23 +56,13 @@ type AuditInput = {
   now: Date;
 };
 
-const insertEntry = defineStatement((db) =>
-  db
-    .insert(auditEntries)
-    .values({
-      id: bindParameter("id"),
-      staffId: bindParameter("staffId"),
-      action: bindParameter("action"),
-      entityId: bindParameter("entityId"),
-      details: sql.placeholder("details"),
-      createdAt: bindParameter("now"),
-    })
-    .prepare(),
-);
-
-export async function recordAudit(
-  tx: Transaction,
-  { details = {}, ...entry }: AuditInput,
-): Promise<void> {
-  await insertEntry(tx).execute({ ...entry, id: createId(), details });
+export async function recordAudit(tx: Transaction, ...entries: AuditInput[]): Promise<void> {
+  await tx.insert(auditEntries).values(
+    entries.map(({ details = {}, now, ...entry }) => ({
+      ...entry,
+      id: createId(),
+      details,
+      createdAt: now,
+    })),
+  );
 }

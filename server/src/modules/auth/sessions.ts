@@ -1,11 +1,12 @@
 import { addMilliseconds } from "date-fns";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { AppContext } from "../../context.ts";
 import type { Queryable } from "../../db/client.ts";
 import { sessions, staffSessions } from "../../db/schema/auth.ts";
 import { staffMembers } from "../../db/schema/staff.ts";
-import { defineStatement } from "../../db/statement.ts";
+import { defineStatement, matchAnyOf } from "../../db/statement.ts";
 import type { Staff, Viewer } from "../../http/defineRoute.ts";
+import { defineBatch } from "../../lib/batch.ts";
 import { DAY_MS, HOUR_MS } from "../../lib/clock.ts";
 import { createId } from "../../lib/ids.ts";
 import { signToken } from "./tokens.ts";
@@ -15,20 +16,20 @@ const STAFF_SESSION_DURATION_MS = 12 * HOUR_MS;
 
 type SessionContext = Pick<AppContext, "db" | "clock" | "config">;
 
-const selectViewerSession = defineStatement((db) =>
+const selectViewerSessions = defineStatement((db) =>
   db
     .select({ userId: sessions.userId, sessionId: sessions.id })
     .from(sessions)
-    .where(eq(sessions.id, sql.placeholder("sessionId")))
+    .where(matchAnyOf(sessions.id, "sessionIds"))
     .prepare(),
 );
 
-const selectStaffSession = defineStatement((db) =>
+const selectStaffSessions = defineStatement((db) =>
   db
     .select({ id: staffMembers.id, role: staffMembers.role, sessionId: staffSessions.id })
     .from(staffSessions)
     .innerJoin(staffMembers, eq(staffMembers.id, staffSessions.staffId))
-    .where(and(eq(staffSessions.id, sql.placeholder("sessionId")), eq(staffMembers.isActive, true)))
+    .where(and(matchAnyOf(staffSessions.id, "sessionIds"), eq(staffMembers.isActive, true)))
     .prepare(),
 );
 
@@ -54,21 +55,19 @@ export async function createStaffSession(
   return signToken(context, { audience: "staff", subjectId: staffId, sessionId: id, expiresAt });
 }
 
-export async function findViewerSession(
-  db: Queryable,
-  sessionId: string,
-): Promise<Viewer | undefined> {
-  const [viewer] = await selectViewerSession(db).execute({ sessionId });
-  return viewer;
-}
+export const findViewerSession = defineBatch<Queryable, string, Viewer | undefined>({
+  async run(db, sessionIds) {
+    const rows = await selectViewerSessions(db).execute({ sessionIds });
+    return sessionIds.map((sessionId) => rows.find((row) => row.sessionId === sessionId));
+  },
+});
 
-export async function findStaffSession(
-  db: Queryable,
-  sessionId: string,
-): Promise<Staff | undefined> {
-  const [staff] = await selectStaffSession(db).execute({ sessionId });
-  return staff;
-}
+export const findStaffSession = defineBatch<Queryable, string, Staff | undefined>({
+  async run(db, sessionIds) {
+    const rows = await selectStaffSessions(db).execute({ sessionIds });
+    return sessionIds.map((sessionId) => rows.find((row) => row.sessionId === sessionId));
+  },
+});
 
 export async function deleteViewerSession(db: Queryable, sessionId: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.id, sessionId));

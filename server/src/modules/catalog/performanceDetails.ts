@@ -1,4 +1,4 @@
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { Queryable } from "../../db/client.ts";
 import {
   cities,
@@ -10,7 +10,7 @@ import {
   type ShowRow,
   shows,
 } from "../../db/schema/catalog.ts";
-import { defineStatement } from "../../db/statement.ts";
+import { defineStatement, matchAnyOf } from "../../db/statement.ts";
 import { requireFound } from "../../http/errors.ts";
 
 /** A performance with what tickets, receipts and e-mails say about it. */
@@ -42,16 +42,24 @@ const selectPerformanceDetails = defineStatement((db) =>
     .innerJoin(shows, eq(shows.id, performances.showId))
     .innerJoin(cities, eq(cities.id, performances.cityId))
     .innerJoin(halls, eq(halls.id, performances.hallId))
-    .where(eq(performances.id, sql.placeholder("performanceId")))
+    .where(matchAnyOf(performances.id, "performanceIds"))
     .prepare(),
 );
+
+export async function listPerformanceDetails(
+  db: Queryable,
+  performanceIds: string[],
+): Promise<PerformanceDetails[]> {
+  if (performanceIds.length === 0) return [];
+  return selectPerformanceDetails(db).execute({ performanceIds });
+}
 
 /** Throws 404 for an unknown performance. The show may be unpublished. */
 export async function getPerformanceDetails(
   db: Queryable,
   performanceId: string,
 ): Promise<PerformanceDetails> {
-  const [details] = await selectPerformanceDetails(db).execute({ performanceId });
+  const [details] = await listPerformanceDetails(db, [performanceId]);
   return requireFound(details);
 }
 

@@ -5,21 +5,23 @@ import type { Transaction } from "../../db/transaction.ts";
 import type { PerformanceDetails } from "../catalog/performanceDetails.ts";
 import { createPrompts, deletePrompts } from "../prompts/prompts.ts";
 import { addPoints, removePoints } from "../rewards/points.ts";
-import { updateVoteLevel } from "../votes/voteLevel.ts";
+import { updateVoteLevels } from "../votes/voteLevel.ts";
 
 // Callers hold the viewer's profile lock and have already updated the ticket.
 
 export async function addAttendance(
   tx: Transaction,
-  userId: string,
+  userIds: string[],
   { performance, show }: PerformanceDetails,
   now: Date,
 ): Promise<void> {
+  if (userIds.length === 0) return;
   const { showId } = performance;
-  await addPoints(tx, { userId, reason: "attendance", sourceId: performance.id, showId, now });
-  await createPrompts(tx, { userId, showId, showTitle: show.title, now });
+  const award = { reason: "attendance", sourceId: performance.id, showId, now } as const;
+  await addPoints(tx, ...userIds.map((userId) => ({ ...award, userId })));
+  await createPrompts(tx, { userIds, showId, showTitle: show.title, now });
   // Last, because the audience of one show shares the rows of its vote totals.
-  await updateVoteLevel(tx, { userId, showId, createIfMissing: true, now });
+  await updateVoteLevels(tx, { userIds, showId, createIfMissing: true, now });
 }
 
 /** Points stay while another ticket for the performance is used, and prompts one for the show. */
@@ -41,5 +43,5 @@ export async function removeAttendance(
     await removePoints(tx, { userId, reason: "attendance", sourceId: performanceId });
   }
   if (usedTickets.length === 0) await deletePrompts(tx, { userId, showId });
-  await updateVoteLevel(tx, { userId, showId, createIfMissing: false, now });
+  await updateVoteLevels(tx, { userIds: [userId], showId, createIfMissing: false, now });
 }

@@ -1,15 +1,14 @@
-import { and, eq, isNull, sql } from "drizzle-orm";
 import type { AppContext } from "../../context.ts";
 import { isDuplicateKeyError } from "../../db/errors.ts";
 import { type CheckInRow, checkIns } from "../../db/schema/checkIns.ts";
 import { type TicketRow, tickets } from "../../db/schema/orders.ts";
-import { bindParameter, defineStatement } from "../../db/statement.ts";
+import { defineStatement, lookUpValue, matchAnyOf } from "../../db/statement.ts";
 import { runTransaction, type Transaction } from "../../db/transaction.ts";
-import { requireFound } from "../../http/errors.ts";
+import { defineBatch } from "../../lib/batch.ts";
 import { recordAudit } from "../audit/recordAudit.ts";
 import { getPerformanceDetails, type PerformanceDetails } from "../catalog/performanceDetails.ts";
 import { findTicket, type TicketMatch } from "../orders/findTicket.ts";
-import { lockProfile } from "../profiles/profiles.ts";
+import { lockProfiles } from "../profiles/profiles.ts";
 import { addAttendance } from "./attendance.ts";
 import { getScanResult } from "./getScanResult.ts";
 import { type CheckInDetails, getCheckInDetails } from "./readCheckIns.ts";
@@ -17,107 +16,129 @@ import type { CheckInResult, Scan } from "./schemas.ts";
 
 /** `offlineScannedAt` is set for a scan from a scanner's offline queue. */
 type CheckInRequest = Scan & { staffId: string; offlineScannedAt?: Date };
-type ScanOutcome = { result: CheckInResult; ticket: TicketRow | null };
+type MatchedScan = CheckInRequest & { match: TicketMatch | undefined };
+type DecidedScan = { checkIn: CheckInRow; ticket: TicketRow | null; userId: string | null };
+
+const selectTicketsForUpdate = defineStatement((db) =>
+  db.select().from(tickets).where(matchAnyOf(tickets.id, "ticketIds")).for("update").prepare(),
+);
 
 const updateToUsed = defineStatement((db) =>
   db
     .update(tickets)
     .set({
       status: "used",
-      scannedAt: bindParameter("scannedAt"),
-      entrance: bindParameter("entrance"),
+      scannedAt: lookUpValue(tickets.id, "ticketIds", "scanTimes"),
+      entrance: lookUpValue(tickets.id, "ticketIds", "entrances"),
     })
-    .where(
-      and(
-        eq(tickets.id, sql.placeholder("ticketId")),
-        eq(tickets.qrPayload, sql.placeholder("qrPayload")),
-        eq(tickets.status, "valid"),
-        isNull(tickets.refundRequestedAt),
-      ),
-    )
+    .where(matchAnyOf(tickets.id, "ticketIds"))
     .prepare(),
 );
 
-const insertCheckIn = defineStatement((db) =>
-  db
-    .insert(checkIns)
-    .values({
-      id: bindParameter("id"),
-      performanceId: bindParameter("performanceId"),
-      ticketId: bindParameter("ticketId"),
-      staffId: bindParameter("staffId"),
-      entrance: bindParameter("entrance"),
-      result: bindParameter("result"),
-      wasOffline: bindParameter("wasOffline"),
-      scannedAt: bindParameter("scannedAt"),
-    })
-    .prepare(),
-);
-
-/** Marks the ticket as used, unless it is refused or another request changed it after `match`. */
-async function consumeTicket(
-  tx: Transaction,
+/** `lockedTicket` decides, because another request may have changed the ticket after `match`. */
+function getResult(
   match: TicketMatch | undefined,
-  details: PerformanceDetails,
-  usage: { scannedAt: Date; entrance: string },
-): Promise<ScanOutcome> {
-  if (!match) return { result: "unknown", ticket: null };
-  const { ticket } = match;
-  const result = match.isReplaced ? "replaced" : getScanResult(ticket, details.performance);
-  if (result !== "accepted") return { result, ticket };
-
-  const [update] = await updateToUsed(tx).execute({
-    ...usage,
-    ticketId: ticket.id,
-    qrPayload: ticket.qrPayload,
-  });
-  if (update.affectedRows === 1) return { result, ticket: { ...ticket, ...usage, status: "used" } };
-
-  const [row] = await tx.select().from(tickets).where(eq(tickets.id, ticket.id)).for("update");
-  const lockedTicket = requireFound(row);
-  const isReplaced = lockedTicket.qrPayload !== ticket.qrPayload;
-  // The ticket is locked now, so the second call cannot miss again.
-  return consumeTicket(tx, { ...match, ticket: lockedTicket, isReplaced }, details, usage);
+  lockedTicket: TicketRow | undefined,
+  door: PerformanceDetails,
+): CheckInResult {
+  if (!match || !lockedTicket) return "unknown";
+  if (match.isReplaced || match.ticket.qrPayload !== lockedTicket.qrPayload) return "replaced";
+  return getScanResult(lockedTicket, door.performance);
 }
+
+function decideScan(
+  { id, performanceId, staffId, entrance, offlineScannedAt, match }: MatchedScan,
+  lockedTickets: TicketRow[],
+  door: PerformanceDetails,
+  now: Date,
+): DecidedScan {
+  const ticket = lockedTickets.find((lockedTicket) => lockedTicket.id === match?.ticket.id);
+  const result = getResult(match, ticket, door);
+  const scannedAt = offlineScannedAt ?? now;
+  const usage = result === "accepted" ? ({ status: "used", scannedAt, entrance } as const) : {};
+  return {
+    checkIn: {
+      id,
+      performanceId,
+      ticketId: ticket?.id ?? null,
+      staffId,
+      entrance,
+      result,
+      wasOffline: offlineScannedAt !== undefined,
+      scannedAt,
+      undoneAt: null,
+    },
+    ticket: ticket ? { ...ticket, ...usage } : null,
+    userId: match?.userId ?? null,
+  };
+}
+
+async function markTicketsUsed(
+  tx: Transaction,
+  acceptedCheckIns: CheckInRow[],
+  now: Date,
+): Promise<void> {
+  if (acceptedCheckIns.length === 0) return;
+  await updateToUsed(tx).execute({
+    ticketIds: acceptedCheckIns.map((checkIn) => checkIn.ticketId),
+    scanTimes: acceptedCheckIns.map((checkIn) => checkIn.scannedAt),
+    entrances: acceptedCheckIns.map((checkIn) => checkIn.entrance),
+  });
+  await recordAudit(
+    tx,
+    ...acceptedCheckIns.map(({ staffId, ticketId }) => ({
+      staffId,
+      action: "ticket.check_in" as const,
+      entityId: String(ticketId),
+      now,
+    })),
+  );
+}
+
+/** The `details` of a result describe the door's performance. */
+const recordScan = defineBatch<AppContext, MatchedScan, CheckInDetails>({
+  getGroupKey: (scan) => scan.performanceId,
+  getExclusiveKey: (scan) => scan.match?.ticket.id ?? scan.id,
+  run: ({ db, clock }, scans) =>
+    runTransaction(db, async (tx) => {
+      const door = await getPerformanceDetails(tx, scans[0].performanceId);
+      const profiles = await lockProfiles(
+        tx,
+        scans.map((scan) => scan.match?.userId ?? null),
+      );
+      const lockedTickets = await selectTicketsForUpdate(tx).execute({
+        ticketIds: scans.map((scan) => scan.match?.ticket.id ?? null),
+      });
+      const now = clock.now();
+      const decidedScans = scans.map((scan) => decideScan(scan, lockedTickets, door, now));
+      await tx.insert(checkIns).values(decidedScans.map((scan) => scan.checkIn));
+
+      const acceptedScans = decidedScans.filter((scan) => scan.checkIn.result === "accepted");
+      await markTicketsUsed(
+        tx,
+        acceptedScans.map((scan) => scan.checkIn),
+        now,
+      );
+      const admittedUserIds = [...profiles.values()]
+        .map((profile) => profile.userId)
+        .filter((userId) => acceptedScans.some((scan) => scan.userId === userId));
+      await addAttendance(tx, admittedUserIds, door, now);
+      return decidedScans.map(({ checkIn, ticket }) => ({ checkIn, ticket, details: door }));
+    }),
+});
 
 /** Records a scan and admits its ticket when it is valid. A repeated id returns the first result. */
 export async function checkInTicket(
-  { db, clock }: AppContext,
-  { input, offlineScannedAt, ...request }: CheckInRequest,
+  context: AppContext,
+  request: CheckInRequest,
 ): Promise<CheckInDetails> {
-  const [details, match] = await Promise.all([
-    getPerformanceDetails(db, request.performanceId),
-    findTicket(db, input),
-  ]);
-  const { staffId, entrance, performanceId } = request;
+  const match = await findTicket(context.db, request.input);
   try {
-    return await runTransaction(db, async (tx) => {
-      const profile = match?.userId ? await lockProfile(tx, match.userId) : undefined;
-      const now = clock.now();
-      const scannedAt = offlineScannedAt ?? now;
-      const { result, ticket } = await consumeTicket(tx, match, details, { scannedAt, entrance });
-      const checkIn: CheckInRow = {
-        ...request,
-        ticketId: ticket?.id ?? null,
-        result,
-        wasOffline: offlineScannedAt !== undefined,
-        scannedAt,
-        undoneAt: null,
-      };
-      await insertCheckIn(tx).execute(checkIn);
-
-      if (ticket && result === "accepted") {
-        await recordAudit(tx, { staffId, action: "ticket.check_in", entityId: ticket.id, now });
-        if (profile) await addAttendance(tx, profile.userId, details, now);
-      }
-      const ticketDetails =
-        ticket && ticket.performanceId !== performanceId
-          ? await getPerformanceDetails(tx, ticket.performanceId)
-          : details;
-      return { checkIn, ticket, details: ticketDetails };
-    });
+    const recordedScan = await recordScan(context, { ...request, match });
+    const isOtherPerformance = match && match.ticket.performanceId !== request.performanceId;
+    if (!isOtherPerformance) return recordedScan;
   } catch (error) {
-    if (isDuplicateKeyError(error)) return getCheckInDetails(db, request.id);
-    throw error;
+    if (!isDuplicateKeyError(error)) throw error;
   }
+  return getCheckInDetails(context.db, request.id);
 }

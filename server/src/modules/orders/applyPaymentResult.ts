@@ -1,7 +1,7 @@
 import { eq, sql } from "drizzle-orm";
 import type { PaymentResult } from "../../adapters/paymentGateway.ts";
 import type { AppContext } from "../../context.ts";
-import { payments } from "../../db/schema/orders.ts";
+import { orders, payments } from "../../db/schema/orders.ts";
 import { defineStatement } from "../../db/statement.ts";
 import { runTransaction } from "../../db/transaction.ts";
 import { confirmPayment } from "./confirmPayment.ts";
@@ -10,8 +10,14 @@ import { changeOrderStatus } from "./orderStatus.ts";
 
 const selectPayment = defineStatement((db) =>
   db
-    .select({ providerPaymentId: payments.providerPaymentId, amountKzt: payments.amountKzt })
+    .select({
+      providerPaymentId: payments.providerPaymentId,
+      amountKzt: payments.amountKzt,
+      userId: orders.userId,
+      performanceId: orders.performanceId,
+    })
     .from(payments)
+    .innerJoin(orders, eq(orders.id, payments.orderId))
     .where(eq(payments.orderId, sql.placeholder("orderId")))
     .prepare(),
 );
@@ -27,8 +33,8 @@ export async function closePendingOrder(
     if (order.status !== "pending") return;
     const now = clock.now();
     if (cause === "declined")
-      await changeOrderStatus(tx, order, { status: "failed", failureReason: "declined", now });
-    else await changeOrderStatus(tx, order, { status: "expired", now });
+      await changeOrderStatus(tx, [order], { status: "failed", failureReason: "declined", now });
+    else await changeOrderStatus(tx, [order], { status: "expired", now });
   });
 }
 
@@ -54,7 +60,8 @@ export async function applyPaymentResult(
     );
     return false;
   }
-  if (outcome === "captured") await confirmPayment(context, orderId);
+  const { userId, performanceId } = payment;
+  if (outcome === "captured") await confirmPayment(context, { orderId, userId, performanceId });
   else if (outcome !== "pending") await closePendingOrder(context, orderId, outcome);
   return true;
 }

@@ -66,8 +66,8 @@ export async function createInvitation(
     expiresAt: now,
     paidAt: now,
   });
-  await markSeatsSold(tx, { ...selection, orderId: order.id });
-  await issueTickets(tx, order);
+  await markSeatsSold(tx, performanceId, [order]);
+  await issueTickets(tx, [order]);
   await enqueueOrderEmail(tx, { kind: "tickets", orderId: order.id, recipient: profile, now });
   return order.id;
 }

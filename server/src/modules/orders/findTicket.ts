@@ -1,33 +1,40 @@
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { Queryable } from "../../db/client.ts";
 import { orders, replacedTicketCodes, type TicketRow, tickets } from "../../db/schema/orders.ts";
-import { defineStatement } from "../../db/statement.ts";
+import { defineStatement, matchAnyOf } from "../../db/statement.ts";
+import { defineBatch } from "../../lib/batch.ts";
 import { parseTicketKeys, type TicketKey } from "./parseTicketKeys.ts";
 
 /** `userId` is null when the account has been deleted. */
 export type TicketMatch = { ticket: TicketRow; userId: string | null; isReplaced: boolean };
 
-function defineTicketStatement(column: TicketKey["column"]) {
-  return defineStatement((db) =>
+function defineTicketLookup(column: TicketKey["column"]) {
+  const selectTickets = defineStatement((db) =>
     db
       .select({ ticket: tickets, userId: orders.userId })
       .from(tickets)
       .innerJoin(orders, eq(orders.id, tickets.orderId))
-      .where(eq(tickets[column], sql.placeholder("value")))
+      .where(matchAnyOf(tickets[column], "values"))
       .prepare(),
   );
+  return defineBatch<Queryable, string, Omit<TicketMatch, "isReplaced"> | undefined>({
+    async run(db, values) {
+      const rows = await selectTickets(db).execute({ values });
+      return values.map((value) => rows.find((row) => row.ticket[column] === value));
+    },
+  });
 }
 
-const selectTicketBy = {
-  qrPayload: defineTicketStatement("qrPayload"),
-  code: defineTicketStatement("code"),
+const findTicketBy = {
+  qrPayload: defineTicketLookup("qrPayload"),
+  code: defineTicketLookup("code"),
 };
 
 /** Finds the ticket whose current or former QR payload or short code `input` stands for. */
 export async function findTicket(db: Queryable, input: string): Promise<TicketMatch | undefined> {
   const keys = parseTicketKeys(input);
   for (const { column, value } of keys) {
-    const [row] = await selectTicketBy[column](db).execute({ value });
+    const row = await findTicketBy[column](db, value);
     if (row) return { ...row, isReplaced: false };
   }
   for (const { column, value } of keys) {

@@ -1,6 +1,6 @@
-import { eq, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { type OrderRow, orders } from "../../db/schema/orders.ts";
-import { bindParameter, defineStatement } from "../../db/statement.ts";
+import { bindParameter, defineStatement, lookUpValue, matchAnyOf } from "../../db/statement.ts";
 import type { Transaction } from "../../db/transaction.ts";
 
 type OrderStatus = OrderRow["status"];
@@ -21,34 +21,36 @@ const updateStatus = defineStatement((db) =>
     .set({
       status: bindParameter("status"),
       failureReason: bindParameter("failureReason"),
-      paidAt: bindParameter("paidAt"),
-      closedAt: bindParameter("closedAt"),
+      paidAt: sql`coalesce(${orders.paidAt}, ${sql.placeholder("paidAt")})`,
+      closedAt: lookUpValue(orders.id, "orderIds", "closingTimes"),
     })
-    .where(eq(orders.id, sql.placeholder("id")))
+    .where(matchAnyOf(orders.id, "orderIds"))
     .prepare(),
 );
 
-/** The only function that changes an order's status. `order` must be locked. */
+/** The only function that changes an order's status. `lockedOrders` must not be empty. */
 export async function changeOrderStatus(
   tx: Transaction,
-  order: OrderRow,
+  lockedOrders: OrderRow[],
   {
     status,
     failureReason = null,
     now,
   }: { status: OrderStatus; failureReason?: OrderRow["failureReason"]; now: Date },
 ): Promise<void> {
-  if (!allowedTransitions[order.status].includes(status)) {
-    throw new Error(
-      `Invalid order transition: orderId=${order.id}, from=${order.status}, to=${status}`,
-    );
+  for (const order of lockedOrders) {
+    if (!allowedTransitions[order.status].includes(status)) {
+      throw new Error(
+        `Invalid order transition: orderId=${order.id}, from=${order.status}, to=${status}`,
+      );
+    }
   }
   const isClosed = status === "failed" || status === "expired";
   await updateStatus(tx).execute({
-    id: order.id,
+    orderIds: lockedOrders.map((order) => order.id),
     status,
     failureReason,
-    paidAt: status === "paid" ? now : order.paidAt,
-    closedAt: isClosed ? (order.closedAt ?? now) : null,
+    paidAt: status === "paid" ? now : null,
+    closingTimes: lockedOrders.map((order) => (isClosed ? (order.closedAt ?? now) : null)),
   });
 }

@@ -11,9 +11,9 @@ import {
 import { runTransaction, type Transaction } from "../../db/transaction.ts";
 import { enqueueJob, type Job } from "../../jobs/defineJob.ts";
 import { addPoints } from "../rewards/points.ts";
-import { getSeatIds } from "../seats/holds.ts";
+import { getSeatIds } from "../seats/seatStates.ts";
 import { freeSoldSeats } from "../seats/seatStates.ts";
-import { updateVoteLevel } from "../votes/voteLevel.ts";
+import { updateVoteLevels } from "../votes/voteLevel.ts";
 import { createReceiptLines } from "./describeSeat.ts";
 import { enqueueOrderEmail } from "./emails/orderEmailJob.ts";
 import { lockOrder } from "./lockOrder.ts";
@@ -49,7 +49,7 @@ async function completeRefund(
     // A payment that could not be honoured has no tickets, and its order keeps its status.
     if (completion.affectedRows === 0 || order.status !== "refund_requested") return;
 
-    await changeOrderStatus(tx, order, { status: "refunded", now });
+    await changeOrderStatus(tx, [order], { status: "refunded", now });
     await voidTickets(tx, order);
     if (!profile) return;
 
@@ -70,7 +70,7 @@ async function completeRefund(
       recipient: profile,
       now,
     });
-    await updateVoteLevel(tx, { userId, showId, createIfMissing: false, now });
+    await updateVoteLevels(tx, { userIds: [userId], showId, createIfMissing: false, now });
   });
 }
 

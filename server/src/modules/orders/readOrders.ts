@@ -20,7 +20,7 @@ import {
 } from "../catalog/performanceDetails.ts";
 import { serializePerformance } from "../catalog/performances.ts";
 import { getPosterUrl } from "../catalog/posters.ts";
-import { getSeatIds } from "../seats/holds.ts";
+import { getSeatIds } from "../seats/seatStates.ts";
 import type { Order, OrderPerformance } from "./schemas.ts";
 
 export type OrderDetails = PerformanceDetails & {

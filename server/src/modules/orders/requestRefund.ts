@@ -40,7 +40,7 @@ export async function startRefund(
   request: { cause: RefundCause; reason?: string; now: Date },
 ): Promise<void> {
   const { now } = request;
-  await changeOrderStatus(tx, order, { status: "refund_requested", now });
+  await changeOrderStatus(tx, [order], { status: "refund_requested", now });
   const ticketIds = (await listTicketsOfOrder(tx, order.id)).map((ticket) => ticket.id);
   await tx.update(tickets).set({ refundRequestedAt: now }).where(inArray(tickets.id, ticketIds));
   await createRefund(tx, order, request);

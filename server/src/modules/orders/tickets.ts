@@ -1,6 +1,7 @@
 import { and, eq, sql } from "drizzle-orm";
 import type { AppContext } from "../../context.ts";
 import type { Queryable } from "../../db/client.ts";
+import { cities, halls, performances, shows } from "../../db/schema/catalog.ts";
 import {
   type OrderRow,
   orders,
@@ -15,34 +16,46 @@ import { formatVenueIso } from "../../lib/format.ts";
 import { createId } from "../../lib/ids.ts";
 import type { Locale } from "../../lib/locale.ts";
 import { translateSection } from "../catalog/halls.ts";
+import { performanceDetailsColumns } from "../catalog/performanceDetails.ts";
 import { lockOwnProfile } from "../profiles/profiles.ts";
 import { createTicketCodes } from "./codes.ts";
 import { orderErrors } from "./errors.ts";
-import { listOrderDetails, serializeOrderPerformance } from "./readOrders.ts";
+import { serializeOrderPerformance } from "./readOrders.ts";
 import type { Ticket } from "./schemas.ts";
 
 // Unordered: with `order by tickets.id`, MySQL may scan the whole table in that order.
-const selectTicketsOfViewer = defineStatement((db) =>
-  db
-    .select({ ticket: tickets })
+const selectTicketsOfViewer = defineStatement((db) => {
+  const { number, kind, status, totalKzt } = orders;
+  return db
+    .select({
+      ticket: tickets,
+      order: { number, kind, status, totalKzt },
+      ...performanceDetailsColumns,
+    })
     .from(orders)
     .innerJoin(tickets, eq(tickets.orderId, orders.id))
+    .innerJoin(performances, eq(performances.id, orders.performanceId))
+    .innerJoin(shows, eq(shows.id, performances.showId))
+    .innerJoin(cities, eq(cities.id, performances.cityId))
+    .innerJoin(halls, eq(halls.id, performances.hallId))
     .where(eq(orders.userId, sql.placeholder("userId")))
-    .prepare(),
-);
+    .prepare();
+});
 
 export async function issueTickets(
   tx: Transaction,
-  order: Pick<OrderRow, "id" | "performanceId" | "seats">,
+  paidOrders: Pick<OrderRow, "id" | "performanceId" | "seats">[],
 ): Promise<void> {
   await tx.insert(tickets).values(
-    order.seats.map((seat) => ({
-      ...seat,
-      ...createTicketCodes(),
-      id: createId(),
-      orderId: order.id,
-      performanceId: order.performanceId,
-    })),
+    paidOrders.flatMap(({ id: orderId, performanceId, seats }) =>
+      seats.map((seat) => ({
+        ...seat,
+        ...createTicketCodes(),
+        id: createId(),
+        orderId,
+        performanceId,
+      })),
+    ),
   );
 }
 
@@ -62,19 +75,13 @@ export async function listTickets(
 ): Promise<Ticket[]> {
   const rows = await selectTicketsOfViewer(db).execute({ userId });
   rows.sort((left, right) => (left.ticket.id < right.ticket.id ? -1 : 1));
-  const detailsByOrderId = new Map(
-    (await listOrderDetails(db, userId)).map((details) => [details.order.id, details]),
-  );
-  return rows.map(({ ticket }) => {
-    const details = requireFound(detailsByOrderId.get(ticket.orderId));
-    return {
-      ...ticket,
-      section: translateSection(details.hall.sectionNames, ticket.section, locale),
-      scannedAt: ticket.scannedAt && formatVenueIso(ticket.scannedAt, details.city.timeZone),
-      order: details.order,
-      performance: serializeOrderPerformance(details, locale, config.PUBLIC_URL),
-    };
-  });
+  return rows.map(({ ticket, order, ...details }) => ({
+    ...ticket,
+    section: translateSection(details.hall.sectionNames, ticket.section, locale),
+    scannedAt: ticket.scannedAt && formatVenueIso(ticket.scannedAt, details.city.timeZone),
+    order,
+    performance: serializeOrderPerformance(details, locale, config.PUBLIC_URL),
+  }));
 }
 
 /** Gives a ticket a new QR payload and short code. The old ones no longer admit anyone. */

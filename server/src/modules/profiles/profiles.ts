@@ -1,8 +1,8 @@
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { Queryable } from "../../db/client.ts";
 import { cities } from "../../db/schema/catalog.ts";
 import { notificationTopics, type ProfileRow, profiles } from "../../db/schema/profiles.ts";
-import { defineStatement } from "../../db/statement.ts";
+import { defineStatement, matchAnyOf } from "../../db/statement.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { ApiError, commonErrors, requireFound, ValidationError } from "../../http/errors.ts";
 import { fieldMessages } from "../../http/validation.ts";
@@ -12,32 +12,41 @@ import { getBadgeProgress } from "../rewards/badges.ts";
 import { getPointsTotal } from "../rewards/points.ts";
 import type { Profile, ProfileChanges } from "./schemas.ts";
 
-const selectProfileForUpdate = defineStatement((db) =>
-  db
-    .select()
-    .from(profiles)
-    .where(eq(profiles.userId, sql.placeholder("userId")))
-    .for("update")
-    .prepare(),
+/** The order of a deleted account has a null `userId`, which finds no profile. */
+export type ProfilesByUserId = Map<string | null, ProfileRow>;
+
+const selectProfilesForUpdate = defineStatement((db) =>
+  db.select().from(profiles).where(matchAnyOf(profiles.userId, "userIds")).for("update").prepare(),
 );
 
 /**
- * Serialises the writes of one viewer. It is the first lock of every transaction that changes
- * their holds, orders, tickets, votes or posts. Returns undefined for a deleted account.
+ * Serialises the writes of each viewer. It is the first lock of every transaction that changes
+ * their holds, orders, tickets, votes or posts. The result lacks deleted accounts.
  */
+export async function lockProfiles(
+  tx: Transaction,
+  userIds: (string | null)[],
+): Promise<ProfilesByUserId> {
+  const rows = await selectProfilesForUpdate(tx).execute({ userIds });
+  return new Map(rows.map((profile) => [profile.userId, profile]));
+}
+
 export async function lockProfile(
   tx: Transaction,
-  userId: string,
+  userId: string | null,
 ): Promise<ProfileRow | undefined> {
-  const [profile] = await selectProfileForUpdate(tx).execute({ userId });
+  return (await lockProfiles(tx, [userId])).get(userId);
+}
+
+/** For the caller's own request: throws 401 when the account was deleted meanwhile. */
+export function getOwnProfile(lockedProfiles: ProfilesByUserId, userId: string): ProfileRow {
+  const profile = lockedProfiles.get(userId);
+  if (!profile) throw new ApiError(commonErrors.unauthorized);
   return profile;
 }
 
-/** `lockProfile` for the caller's own request: 401 when the account was deleted meanwhile. */
 export async function lockOwnProfile(tx: Transaction, userId: string): Promise<ProfileRow> {
-  const profile = await lockProfile(tx, userId);
-  if (!profile) throw new ApiError(commonErrors.unauthorized);
-  return profile;
+  return getOwnProfile(await lockProfiles(tx, [userId]), userId);
 }
 
 /** Returns the profile of a normalised `email`, locked. `locale` applies only to a new profile. */

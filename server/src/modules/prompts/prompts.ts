@@ -1,9 +1,9 @@
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, sql } from "drizzle-orm";
 import type { AppContext } from "../../context.ts";
 import type { Queryable } from "../../db/client.ts";
 import { shows } from "../../db/schema/catalog.ts";
 import { promptKinds, prompts } from "../../db/schema/prompts.ts";
-import { bindParameter, defineStatement } from "../../db/statement.ts";
+import { defineStatement, matchAnyOf } from "../../db/statement.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { ApiError, commonErrors } from "../../http/errors.ts";
 import { createId } from "../../lib/ids.ts";
@@ -19,6 +19,7 @@ import { createNotifications } from "../notifications/createNotifications.ts";
 import type { Prompt } from "./schemas.ts";
 
 type PromptKey = { userId: string; showId: string };
+type ShowAudience = { userIds: string[]; showId: string; showTitle: LocalizedText; now: Date };
 
 const notificationBody: Translations = {
   kk: "Келгеніңізге рақмет! Дауысыңыздың салмағы артты. Қойылымнан кейін әсеріңізбен бөлісіңіз.",
@@ -26,33 +27,34 @@ const notificationBody: Translations = {
   en: "Thank you for coming! Your vote now counts for more. After the show, share what you thought.",
 };
 
-const insertPrompts = defineStatement((db) =>
+const selectPromptedViewers = defineStatement((db) =>
   db
-    .insert(prompts)
-    .ignore()
-    .values(
-      promptKinds.map((kind) => ({
-        id: bindParameter(kind),
-        userId: bindParameter("userId"),
-        showId: bindParameter("showId"),
-        kind,
-        createdAt: bindParameter("now"),
-      })),
+    .select({ userId: prompts.userId })
+    .from(prompts)
+    .where(
+      and(matchAnyOf(prompts.userId, "userIds"), eq(prompts.showId, sql.placeholder("showId"))),
     )
     .prepare(),
 );
 
-/** Creates a prompt of each kind and notifies the viewer, once per show. */
+/** Creates a prompt of each kind and notifies each viewer, once per show. Their profiles must be locked. */
 export async function createPrompts(
   tx: Transaction,
-  { userId, showId, showTitle, now }: PromptKey & { showTitle: LocalizedText; now: Date },
+  { userIds, showId, showTitle, now }: ShowAudience,
 ): Promise<void> {
-  const idByKind = Object.fromEntries(promptKinds.map((kind) => [kind, createId()]));
-  const [insert] = await insertPrompts(tx).execute({ ...idByKind, userId, showId, now });
-  if (insert.affectedRows === 0) return;
+  const promptedViewers = await selectPromptedViewers(tx).execute({ userIds, showId });
+  const newUserIds = userIds.filter((id) => !promptedViewers.some(({ userId }) => userId === id));
+  if (newUserIds.length === 0) return;
 
+  await tx
+    .insert(prompts)
+    .values(
+      newUserIds.flatMap((userId) =>
+        promptKinds.map((kind) => ({ id: createId(), userId, showId, kind, createdAt: now })),
+      ),
+    );
   await createNotifications(tx, {
-    userIds: [userId],
+    userIds: newUserIds,
     eventKey: `post_show_prompts:${showId}`,
     topic: "post_show_prompts",
     title: createTranslations((locale) => translateText(showTitle, locale)),

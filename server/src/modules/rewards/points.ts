@@ -1,7 +1,6 @@
 import { and, eq, sql, sum } from "drizzle-orm";
 import type { Queryable } from "../../db/client.ts";
 import { pointsEntries, type PointsReason } from "../../db/schema/rewards.ts";
-import { bindParameter, defineStatement } from "../../db/statement.ts";
 import type { Transaction } from "../../db/transaction.ts";
 
 export const POINTS_BY_REASON: Record<PointsReason, number> = {
@@ -14,30 +13,20 @@ export const POINTS_BY_REASON: Record<PointsReason, number> = {
 
 type PointsKey = { userId: string; reason: PointsReason; sourceId: string };
 
-const insertPointsEntry = defineStatement((db) =>
-  db
-    .insert(pointsEntries)
-    .values({
-      userId: bindParameter("userId"),
-      reason: bindParameter("reason"),
-      sourceId: bindParameter("sourceId"),
-      showId: bindParameter("showId"),
-      points: bindParameter("points"),
-      createdAt: bindParameter("now"),
-    })
-    .onDuplicateKeyUpdate({ set: { points: sql`points` } })
-    .prepare(),
-);
+type PointsAward = PointsKey & { showId: string; quantity?: number; now: Date };
 
-/** Does nothing when the viewer already has an entry for this reason and source. */
-export async function addPoints(
-  tx: Transaction,
-  { quantity = 1, ...entry }: PointsKey & { showId: string; quantity?: number; now: Date },
-): Promise<void> {
-  await insertPointsEntry(tx).execute({
-    ...entry,
-    points: POINTS_BY_REASON[entry.reason] * quantity,
-  });
+/** Skips an award when the viewer already has an entry for its reason and source. */
+export async function addPoints(tx: Transaction, ...awards: PointsAward[]): Promise<void> {
+  if (awards.length === 0) return;
+  const rows = awards.map(({ quantity = 1, now, ...award }) => ({
+    ...award,
+    points: POINTS_BY_REASON[award.reason] * quantity,
+    createdAt: now,
+  }));
+  await tx
+    .insert(pointsEntries)
+    .values(rows)
+    .onDuplicateKeyUpdate({ set: { points: sql`points` } });
 }
 
 export async function removePoints(

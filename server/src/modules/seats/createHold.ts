@@ -1,97 +1,76 @@
 import { addMilliseconds, differenceInSeconds, subMilliseconds } from "date-fns";
-import { and, eq, gt, sql } from "drizzle-orm";
+import { and, gt, sql } from "drizzle-orm";
 import type { AppContext } from "../../context.ts";
-import type { Queryable } from "../../db/client.ts";
-import { hallSeats, performances, shows } from "../../db/schema/catalog.ts";
-import { type HoldRow, holds, type PricedSeat } from "../../db/schema/seats.ts";
-import { bindParameter, defineStatement, matchAnyOf } from "../../db/statement.ts";
-import { runTransaction } from "../../db/transaction.ts";
-import { ApiError, commonErrors, requireFound, ValidationError } from "../../http/errors.ts";
-import { fieldMessages } from "../../http/validation.ts";
-import { HOUR_MS, MINUTE_MS } from "../../lib/clock.ts";
+import { type HoldRow, holds } from "../../db/schema/seats.ts";
+import { defineStatement, matchAnyOf } from "../../db/statement.ts";
+import { runTransaction, type Transaction } from "../../db/transaction.ts";
+import { ApiError, commonErrors } from "../../http/errors.ts";
+import { type Batch, defineBatch, excludeErrors, mapCatching } from "../../lib/batch.ts";
+import { type Clock, HOUR_MS, MINUTE_MS } from "../../lib/clock.ts";
 import { createId } from "../../lib/ids.ts";
-import { getPublishedPerformanceDetails } from "../catalog/performanceDetails.ts";
-import { lockOwnProfile } from "../profiles/profiles.ts";
+import { getOwnProfile, lockProfiles, type ProfilesByUserId } from "../profiles/profiles.ts";
 import { seatErrors } from "./errors.ts";
-import { assertSalesOpen, endHold, getSeatIds, isHoldActive } from "./holds.ts";
-import { listSeatsOutsideHold, markSeatsHeld, type SeatSelection } from "./seatStates.ts";
+import { assertSalesOpen, endHold, isHoldActive } from "./holds.ts";
+import { getPricedSeats, getSeatOffer, type SeatOffer } from "./seatOffer.ts";
+import {
+  claimSeats,
+  getSeatIds,
+  type LockedSeats,
+  lockSeats,
+  markSeatsHeld,
+  type SeatSelection,
+} from "./seatStates.ts";
 
 const HOLD_DURATION_MS = 10 * MINUTE_MS;
 const MAX_HOLDS_PER_HOUR = 20;
 
-const selectSeatsOnOffer = defineStatement((db) =>
-  db
-    .select({
-      performance: {
-        status: performances.status,
-        salesOpenAt: performances.salesOpenAt,
-        startsAt: performances.startsAt,
-        priceByZone: performances.priceByZone,
-      },
-      seat: {
-        seatId: hallSeats.seatId,
-        section: hallSeats.section,
-        row: hallSeats.row,
-        label: hallSeats.label,
-        zone: hallSeats.zone,
-      },
-    })
-    .from(performances)
-    .innerJoin(shows, and(eq(shows.id, performances.showId), eq(shows.published, true)))
-    .leftJoin(
-      hallSeats,
-      and(eq(hallSeats.hallId, performances.hallId), matchAnyOf(hallSeats.seatId, "seatIds")),
-    )
-    .where(eq(performances.id, sql.placeholder("performanceId")))
-    .prepare(),
-);
+type HoldRequest = SeatSelection & { userId: string };
+
+/** What the requests of one batch are decided on. */
+type SaleState = {
+  now: Date;
+  profiles: ProfilesByUserId;
+  /** The viewers' holds of the last hour on any performance, oldest first. */
+  recentHolds: HoldRow[];
+  /** Their active holds on this performance. */
+  activeHolds: HoldRow[];
+  lockedSeats: LockedSeats;
+  offer: SeatOffer;
+};
 
 const selectRecentHolds = defineStatement((db) =>
   db
     .select()
     .from(holds)
-    .where(
-      and(
-        eq(holds.userId, sql.placeholder("userId")),
-        gt(holds.createdAt, sql.placeholder("since")),
-      ),
-    )
-    .orderBy(holds.createdAt)
+    .where(and(matchAnyOf(holds.userId, "userIds"), gt(holds.createdAt, sql.placeholder("since"))))
+    .orderBy(holds.userId, holds.createdAt)
     .prepare(),
 );
 
-const insertHold = defineStatement((db) =>
-  db
-    .insert(holds)
-    .values({
-      id: bindParameter("id"),
-      userId: bindParameter("userId"),
-      performanceId: bindParameter("performanceId"),
-      seats: sql.placeholder("seats"),
-      totalKzt: bindParameter("totalKzt"),
-      createdAt: bindParameter("createdAt"),
-      expiresAt: bindParameter("expiresAt"),
-    })
-    .prepare(),
-);
+async function lockSaleState(
+  tx: Transaction,
+  clock: Clock,
+  requests: Batch<HoldRequest>,
+): Promise<SaleState> {
+  const { performanceId } = requests[0];
+  const userIds = requests.map((request) => request.userId);
+  const seatIds = requests.flatMap((request) => request.seatIds);
 
-/** Returns the seats at today's prices, in the order asked for. Throws unless they are on sale. */
-async function priceSeats(
-  db: Queryable,
-  selection: SeatSelection,
-  now: Date,
-): Promise<PricedSeat[]> {
-  const rows = await selectSeatsOnOffer(db).execute(selection);
-  const { performance } = requireFound(rows[0]);
-  assertSalesOpen(performance, now);
-
-  return selection.seatIds.map((seatId) => {
-    const seat = rows.find((row) => row.seat?.seatId === seatId)?.seat;
-    const priceKzt = seat ? performance.priceByZone[seat.zone] : undefined;
-    if (!seat || typeof priceKzt !== "number")
-      throw new ValidationError({ seatIds: fieldMessages.invalid });
-    return { seatId, section: seat.section, row: seat.row, label: seat.label, priceKzt };
+  const profiles = await lockProfiles(tx, userIds);
+  const now = clock.now();
+  const since = subMilliseconds(now, HOUR_MS);
+  const recentHolds = await selectRecentHolds(tx).execute({ userIds, since });
+  const activeHolds = recentHolds.filter(
+    (hold) => hold.performanceId === performanceId && isHoldActive(hold, now),
+  );
+  // One statement locks the seats to take and those to free, so two batches cannot deadlock.
+  const lockedSeats = await lockSeats(tx, {
+    performanceId,
+    seatIds: [...seatIds, ...activeHolds.flatMap(getSeatIds)],
   });
+  // After the seats are locked, so that staff cannot change the hall in between.
+  const offer = await getSeatOffer(tx, { performanceId, seatIds });
+  return { now, profiles, recentHolds, activeHolds, lockedSeats, offer };
 }
 
 function hasSameSeats(hold: HoldRow, seatIds: string[]): boolean {
@@ -110,53 +89,51 @@ function enforceHourlyLimit(recentHolds: HoldRow[], now: Date): void {
   });
 }
 
-/** Holds all of the seats or none, replacing the viewer's hold on the performance. */
-export function createHold(
-  { db, clock }: AppContext,
-  userId: string,
-  selection: SeatSelection,
-): Promise<HoldRow> {
-  const { performanceId, seatIds } = selection;
-  return runTransaction(db, async (tx) => {
-    await lockOwnProfile(tx, userId);
-    const now = clock.now();
-    const recentHolds = await selectRecentHolds(tx).execute({
-      userId,
-      since: subMilliseconds(now, HOUR_MS),
-    });
-    const activeHold = recentHolds.find(
-      (hold) => hold.performanceId === performanceId && isHoldActive(hold, now),
-    );
-    if (activeHold && hasSameSeats(activeHold, seatIds)) {
-      assertSalesOpen((await getPublishedPerformanceDetails(tx, performanceId)).performance, now);
-      return activeHold;
-    }
-    enforceHourlyLimit(recentHolds, now);
+/** Returns the viewer's active hold when it has the same seats, else a new hold to store. */
+function decideHold(state: SaleState, { userId, performanceId, seatIds }: HoldRequest): HoldRow {
+  const { now, offer } = state;
+  getOwnProfile(state.profiles, userId);
+  assertSalesOpen(offer.performance, now);
+  const activeHold = state.activeHolds.find((hold) => hold.userId === userId);
+  if (activeHold && hasSameSeats(activeHold, seatIds)) return activeHold;
+  enforceHourlyLimit(
+    state.recentHolds.filter((hold) => hold.userId === userId),
+    now,
+  );
 
-    const holdId = createId();
-    const expiresAt = addMilliseconds(now, HOLD_DURATION_MS);
-    const heldCount = await markSeatsHeld(tx, { ...selection, holdId, userId, expiresAt, now });
-    // After the update has locked the seats, so that staff cannot change the hall in between.
-    const seats = await priceSeats(tx, selection, now);
-    if (heldCount < seatIds.length) {
-      throw new ApiError(seatErrors.seatUnavailable, {
-        seatIds: await listSeatsOutsideHold(tx, { ...selection, holdId }),
-      });
-    }
-    if (activeHold) await endHold(tx, activeHold, now);
-
-    const totalKzt = seats.reduce((sum, seat) => sum + seat.priceKzt, 0);
-    const hold = {
-      id: holdId,
-      userId,
-      performanceId,
-      seats,
-      totalKzt,
-      createdAt: now,
-      expiresAt,
-      endedAt: null,
-    };
-    await insertHold(tx).execute(hold);
-    return hold;
-  });
+  const seats = getPricedSeats(offer, seatIds);
+  const { unavailableSeatIds } = claimSeats(state.lockedSeats, { seatIds, userId, now });
+  if (unavailableSeatIds.length > 0)
+    throw new ApiError(seatErrors.seatUnavailable, { seatIds: unavailableSeatIds });
+  return {
+    id: createId(),
+    userId,
+    performanceId,
+    seats,
+    totalKzt: seats.reduce((sum, seat) => sum + seat.priceKzt, 0),
+    createdAt: now,
+    expiresAt: addMilliseconds(now, HOLD_DURATION_MS),
+    endedAt: null,
+  };
 }
+
+/** Holds all of the seats or none, replacing the viewer's hold on the performance. */
+export const createHold = defineBatch<AppContext, HoldRequest, HoldRow>({
+  getGroupKey: (request) => request.performanceId,
+  getExclusiveKey: (request) => request.userId,
+  run: ({ db, clock }, requests) =>
+    runTransaction(db, async (tx) => {
+      const state = await lockSaleState(tx, clock, requests);
+      const results = mapCatching(requests, (request) => decideHold(state, request));
+      const newHolds = excludeErrors(results).filter((hold) => !state.activeHolds.includes(hold));
+      if (newHolds.length === 0) return results;
+
+      await markSeatsHeld(tx, requests[0].performanceId, newHolds);
+      await tx.insert(holds).values(newHolds);
+      for (const activeHold of state.activeHolds) {
+        const isReplaced = newHolds.some((hold) => hold.userId === activeHold.userId);
+        if (isReplaced) await endHold(tx, activeHold, state.now);
+      }
+      return results;
+    }),
+});

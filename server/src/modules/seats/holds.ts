@@ -1,36 +1,28 @@
-import { and, eq, gt, isNull, sql } from "drizzle-orm";
+import { and, eq, gt, isNull } from "drizzle-orm";
 import type { AppContext } from "../../context.ts";
 import type { Queryable } from "../../db/client.ts";
 import type { PerformanceRow } from "../../db/schema/catalog.ts";
-import { type HoldRow, holds, type PricedSeat } from "../../db/schema/seats.ts";
-import { defineStatement, bindParameter } from "../../db/statement.ts";
+import { type HoldRow, holds } from "../../db/schema/seats.ts";
+import { bindParameter, defineStatement, matchAnyOf } from "../../db/statement.ts";
 import { runTransaction, type Transaction } from "../../db/transaction.ts";
 import { ApiError, requireFound } from "../../http/errors.ts";
 import { lockOwnProfile } from "../profiles/profiles.ts";
 import { seatErrors } from "./errors.ts";
 import { freeHeldSeats } from "./seatStates.ts";
 
-const selectOwnHold = defineStatement((db) =>
-  db
-    .select()
-    .from(holds)
-    .where(
-      and(eq(holds.id, sql.placeholder("holdId")), eq(holds.userId, sql.placeholder("userId"))),
-    )
-    .prepare(),
+const selectHolds = defineStatement((db) =>
+  db.select().from(holds).where(matchAnyOf(holds.id, "holdIds")).prepare(),
 );
 
 const updateToEnded = defineStatement((db) =>
   db
     .update(holds)
     .set({ endedAt: bindParameter("now") })
-    .where(eq(holds.id, sql.placeholder("holdId")))
+    .where(matchAnyOf(holds.id, "holdIds"))
     .prepare(),
 );
 
-export function getSeatIds({ seats }: { seats: PricedSeat[] }): string[] {
-  return seats.map((seat) => seat.seatId);
-}
+export type HoldKey = { userId: string; holdId: string };
 
 export function isHoldActive(hold: HoldRow, now: Date): boolean {
   return hold.endedAt === null && hold.expiresAt > now;
@@ -45,27 +37,27 @@ export function assertSalesOpen(
   if (now < performance.salesOpenAt) throw new ApiError(seatErrors.salesNotOpen);
 }
 
-/** Throws 404 for an unknown hold or another viewer's. */
-export async function getOwnHold(
-  db: Queryable,
-  key: { userId: string; holdId: string },
-): Promise<HoldRow> {
-  const [hold] = await selectOwnHold(db).execute(key);
-  return requireFound(hold);
+export function listHolds(db: Queryable, holdIds: string[]): Promise<HoldRow[]> {
+  return selectHolds(db).execute({ holdIds });
 }
 
-/** Ends a hold whose seats have been sold. */
-export async function markHoldEnded(tx: Transaction, holdId: string, now: Date): Promise<void> {
-  await updateToEnded(tx).execute({ holdId, now });
+/** Throws 404 for an unknown hold or another viewer's. */
+export function getOwnHold(rows: HoldRow[], { userId, holdId }: HoldKey): HoldRow {
+  return requireFound(rows.find((hold) => hold.id === holdId && hold.userId === userId));
+}
+
+/** Ends holds whose seats have been sold. A null id matches nothing. */
+export async function markHoldsEnded(
+  tx: Transaction,
+  holdIds: (string | null)[],
+  now: Date,
+): Promise<void> {
+  await updateToEnded(tx).execute({ holdIds, now });
 }
 
 export async function endHold(tx: Transaction, hold: HoldRow, now: Date): Promise<void> {
-  await freeHeldSeats(tx, {
-    performanceId: hold.performanceId,
-    seatIds: getSeatIds(hold),
-    holdId: hold.id,
-  });
-  await markHoldEnded(tx, hold.id, now);
+  await freeHeldSeats(tx, hold);
+  await markHoldsEnded(tx, [hold.id], now);
 }
 
 export async function endHoldsOfViewer(tx: Transaction, userId: string, now: Date): Promise<void> {
@@ -76,13 +68,10 @@ export async function endHoldsOfViewer(tx: Transaction, userId: string, now: Dat
   for (const hold of activeHolds) await endHold(tx, hold, now);
 }
 
-export async function releaseHold(
-  { db, clock }: AppContext,
-  key: { userId: string; holdId: string },
-): Promise<void> {
+export async function releaseHold({ db, clock }: AppContext, key: HoldKey): Promise<void> {
   await runTransaction(db, async (tx) => {
     await lockOwnProfile(tx, key.userId);
-    const hold = await getOwnHold(tx, key);
+    const hold = getOwnHold(await listHolds(tx, [key.holdId]), key);
     if (hold.endedAt === null) await endHold(tx, hold, clock.now());
   });
 }

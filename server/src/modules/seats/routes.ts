@@ -2,9 +2,9 @@ import { defineRoute } from "../../http/defineRoute.ts";
 import { createListSchema, idParamsSchema } from "../../http/schemas.ts";
 import { getPublishedPerformanceDetails } from "../catalog/performanceDetails.ts";
 import { createHold } from "./createHold.ts";
-import { getSeatIds, releaseHold } from "./holds.ts";
+import { releaseHold } from "./holds.ts";
 import { holdRequestSchema, holdSchema, seatStateSchema } from "./schemas.ts";
-import { listSeatStates } from "./seatStates.ts";
+import { getSeatIds, listSeatStates } from "./seatStates.ts";
 
 export const seatRoutes = [
   defineRoute({
@@ -30,7 +30,7 @@ export const seatRoutes = [
     body: holdRequestSchema,
     response: { status: 201, schema: holdSchema },
     async handle({ context, viewer, body }) {
-      const hold = await createHold(context, viewer.userId, body);
+      const hold = await createHold(context, { ...body, userId: viewer.userId });
       return { ...hold, seatIds: getSeatIds(hold), expiresAt: hold.expiresAt.toISOString() };
     },
   }),

@@ -1,13 +1,18 @@
-import { and, eq, gt, inArray, lte, or, type SQL, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, or, type SQL, sql } from "drizzle-orm";
 import type { Queryable } from "../../db/client.ts";
-import { performanceSeats } from "../../db/schema/seats.ts";
-import { bindParameter, defineStatement, matchAnyOf } from "../../db/statement.ts";
+import { type HoldRow, performanceSeats, type PricedSeat } from "../../db/schema/seats.ts";
+import { defineStatement, lookUpValue, matchAnyOf } from "../../db/statement.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import type { SeatState } from "./schemas.ts";
 
 // Every write names its rows by primary key: an update through a secondary index deadlocks with holds.
 
 export type SeatSelection = { performanceId: string; seatIds: string[] };
+
+type SeatRow = Pick<typeof performanceSeats.$inferSelect, "state" | "holdUserId" | "holdExpiresAt">;
+
+/** By seat id. `claimSeats` removes the seats that it gives out. */
+export type LockedSeats = Map<string, SeatRow>;
 
 const noHold = { holdId: null, holdUserId: null, holdExpiresAt: null };
 
@@ -18,28 +23,30 @@ function matchSelection(): SQL | undefined {
   );
 }
 
-/** Free, or held by an expired hold or by the viewer in the `userId` placeholder. */
-function matchAvailable(): SQL | undefined {
-  const { state, holdExpiresAt, holdUserId } = performanceSeats;
-  return or(
-    eq(state, "free"),
-    and(
-      eq(state, "held"),
-      or(lte(holdExpiresAt, sql.placeholder("now")), eq(holdUserId, sql.placeholder("userId"))),
-    ),
-  );
+function lookUpBySeat(valuesName: string): SQL {
+  return lookUpValue(performanceSeats.seatId, "seatIds", valuesName);
 }
+
+const selectForUpdate = defineStatement((db) => {
+  const { seatId, state, holdUserId, holdExpiresAt } = performanceSeats;
+  return db
+    .select({ seatId, state, holdUserId, holdExpiresAt })
+    .from(performanceSeats)
+    .where(matchSelection())
+    .for("update")
+    .prepare();
+});
 
 const updateToHeld = defineStatement((db) =>
   db
     .update(performanceSeats)
     .set({
       state: "held",
-      holdId: bindParameter("holdId"),
-      holdUserId: bindParameter("userId"),
-      holdExpiresAt: bindParameter("expiresAt"),
+      holdId: lookUpBySeat("holdIds"),
+      holdUserId: lookUpBySeat("userIds"),
+      holdExpiresAt: lookUpBySeat("expiryTimes"),
     })
-    .where(and(matchSelection(), matchAvailable()))
+    .where(matchSelection())
     .prepare(),
 );
 
@@ -51,78 +58,102 @@ const updateHeldToFree = defineStatement((db) =>
     .prepare(),
 );
 
-const selectAvailableForUpdate = defineStatement((db) =>
-  db
-    .select({ seatId: performanceSeats.seatId })
-    .from(performanceSeats)
-    .where(and(matchSelection(), matchAvailable()))
-    .for("update")
-    .prepare(),
-);
-
 const updateToSold = defineStatement((db) =>
   db
     .update(performanceSeats)
-    .set({ state: "sold", orderId: bindParameter("orderId"), ...noHold })
+    .set({ state: "sold", orderId: lookUpBySeat("orderIds"), ...noHold })
     .where(matchSelection())
     .prepare(),
 );
 
 const selectHoldIds = defineStatement((db) =>
   db
-    .select({ seatId: performanceSeats.seatId, holdId: performanceSeats.holdId })
+    .select({ holdId: performanceSeats.holdId })
     .from(performanceSeats)
-    .where(matchSelection())
+    .where(
+      and(
+        matchAnyOf(performanceSeats.performanceId, "performanceIds"),
+        matchAnyOf(performanceSeats.seatId, "seatIds"),
+      ),
+    )
     .prepare(),
 );
 
-/** Holds those of the seats that are available and returns their number. Roll back when it is short. */
+export function getSeatIds({ seats }: { seats: PricedSeat[] }): string[] {
+  return seats.map((seat) => seat.seatId);
+}
+
+export async function lockSeats(tx: Transaction, selection: SeatSelection): Promise<LockedSeats> {
+  const rows = await selectForUpdate(tx).execute(selection);
+  return new Map(rows.map((row) => [row.seatId, row]));
+}
+
+/** Free, or held by an expired hold or by `userId`. */
+function isSeatAvailable(seat: SeatRow | undefined, userId: string, now: Date): boolean {
+  if (seat?.state !== "held") return seat?.state === "free";
+  return seat.holdUserId === userId || (seat.holdExpiresAt !== null && seat.holdExpiresAt <= now);
+}
+
+/** Takes all of `seatIds` out of `lockedSeats`, or none when some are unavailable. */
+export function claimSeats(
+  lockedSeats: LockedSeats,
+  { seatIds, userId, now }: { seatIds: string[]; userId: string; now: Date },
+): { unavailableSeatIds: string[] } {
+  const unavailableSeatIds = seatIds.filter(
+    (seatId) => !isSeatAvailable(lockedSeats.get(seatId), userId, now),
+  );
+  if (unavailableSeatIds.length === 0) seatIds.forEach((seatId) => lockedSeats.delete(seatId));
+  return { unavailableSeatIds };
+}
+
+/** The caller must have claimed the seats of `holds`, which must not be empty. */
 export async function markSeatsHeld(
   tx: Transaction,
-  hold: SeatSelection & { holdId: string; userId: string; expiresAt: Date; now: Date },
-): Promise<number> {
-  const [result] = await updateToHeld(tx).execute(hold);
-  return result.affectedRows;
-}
-
-/** Frees those of the seats that still carry `holdId`. */
-export async function freeHeldSeats(
-  tx: Transaction,
-  hold: SeatSelection & { holdId: string },
+  performanceId: string,
+  holds: HoldRow[],
 ): Promise<void> {
-  await updateHeldToFree(tx).execute(hold);
+  const holdOfEachSeat = holds.flatMap((hold) => hold.seats.map(() => hold));
+  await updateToHeld(tx).execute({
+    performanceId,
+    seatIds: holds.flatMap(getSeatIds),
+    holdIds: holdOfEachSeat.map((hold) => hold.id),
+    userIds: holdOfEachSeat.map((hold) => hold.userId),
+    expiryTimes: holdOfEachSeat.map((hold) => hold.expiresAt),
+  });
 }
 
-/** Returns those of the seats that do not carry `holdId`. */
-export async function listSeatsOutsideHold(
-  db: Queryable,
-  hold: SeatSelection & { holdId: string },
-): Promise<string[]> {
-  const rows = await selectHoldIds(db).execute(hold);
-  return hold.seatIds.filter(
-    (seatId) => !rows.some((row) => row.seatId === seatId && row.holdId === hold.holdId),
+/** Frees those of the hold's seats that still carry its id. */
+export async function freeHeldSeats(tx: Transaction, hold: HoldRow): Promise<void> {
+  await updateHeldToFree(tx).execute({
+    performanceId: hold.performanceId,
+    seatIds: getSeatIds(hold),
+    holdId: hold.id,
+  });
+}
+
+/** Returns those of `holds` whose seats all still carry the hold's id. */
+export async function filterIntactHolds(db: Queryable, holds: HoldRow[]): Promise<HoldRow[]> {
+  if (holds.length === 0) return [];
+  const rows = await selectHoldIds(db).execute({
+    performanceIds: [...new Set(holds.map((hold) => hold.performanceId))],
+    seatIds: holds.flatMap(getSeatIds),
+  });
+  return holds.filter(
+    (hold) => rows.filter((row) => row.holdId === hold.id).length === hold.seats.length,
   );
 }
 
-/** Locks the seats that are free or held by `userId`, and returns those of the selection that are not. */
-export async function lockAvailableSeats(
-  tx: Transaction,
-  selection: SeatSelection & { userId: string | null; now: Date },
-): Promise<{ unavailableSeatIds: string[] }> {
-  const rows = await selectAvailableForUpdate(tx).execute(selection);
-  return {
-    unavailableSeatIds: selection.seatIds.filter(
-      (seatId) => !rows.some((row) => row.seatId === seatId),
-    ),
-  };
-}
-
-/** The caller must have locked the seats and found them available. */
+/** The caller must have locked the seats of `orders` and found them available. */
 export async function markSeatsSold(
   tx: Transaction,
-  sale: SeatSelection & { orderId: string },
+  performanceId: string,
+  orders: { id: string; seats: PricedSeat[] }[],
 ): Promise<void> {
-  await updateToSold(tx).execute(sale);
+  await updateToSold(tx).execute({
+    performanceId,
+    seatIds: orders.flatMap(getSeatIds),
+    orderIds: orders.flatMap((order) => order.seats.map(() => order.id)),
+  });
 }
 
 /** Frees those of the seats that still carry `orderId`. */

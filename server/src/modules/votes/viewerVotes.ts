@@ -9,7 +9,7 @@ import { getPublishedShow } from "../catalog/shows.ts";
 import { lockOwnProfile } from "../profiles/profiles.ts";
 import type { Vote, VoteInput } from "./schemas.ts";
 import { deriveVote } from "./voteLevel.ts";
-import { deleteVote, findVote, saveVote, type VoteRow, WEIGHT_BY_LEVEL } from "./writeVote.ts";
+import { deleteVote, findVote, saveVotes, type VoteRow, WEIGHT_BY_LEVEL } from "./writeVote.ts";
 
 function serializeVote(vote: VoteRow): Vote {
   return { ...vote, weight: WEIGHT_BY_LEVEL[vote.level], updatedAt: vote.updatedAt.toISOString() };
@@ -39,7 +39,7 @@ export async function castVote(
     level: derived.level,
     updatedAt: now,
   };
-  await saveVote(tx, vote, previousVote);
+  await saveVotes(tx, showId, [{ vote, previousVote }]);
   return serializeVote(vote);
 }
 

@@ -3,11 +3,12 @@ import type { Queryable } from "../../db/client.ts";
 import { performances } from "../../db/schema/catalog.ts";
 import { orders, paidOrderStatuses, tickets } from "../../db/schema/orders.ts";
 import type { VoteLevel } from "../../db/schema/votes.ts";
-import { defineStatement } from "../../db/statement.ts";
+import { defineStatement, matchAnyOf } from "../../db/statement.ts";
 import type { Transaction } from "../../db/transaction.ts";
-import { findVote, saveVote, WEIGHT_BY_LEVEL } from "./writeVote.ts";
+import { listVotesForShow, saveVotes, type VoteChange, WEIGHT_BY_LEVEL } from "./writeVote.ts";
 
-type VoteKey = { userId: string; showId: string };
+type Voters = { userIds: string[]; showId: string };
+type VoterTicket = Awaited<ReturnType<typeof listVoterTickets>>[number];
 
 /** `cityId` is the city of the performance that supports the level. */
 export type DerivedVote =
@@ -15,13 +16,18 @@ export type DerivedVote =
 
 const selectTicketsForShow = defineStatement((db) =>
   db
-    .select({ status: tickets.status, kind: orders.kind, cityId: performances.cityId })
+    .select({
+      userId: orders.userId,
+      status: tickets.status,
+      kind: orders.kind,
+      cityId: performances.cityId,
+    })
     .from(orders)
     .innerJoin(performances, eq(performances.id, orders.performanceId))
     .innerJoin(tickets, eq(tickets.orderId, orders.id))
     .where(
       and(
-        eq(orders.userId, sql.placeholder("userId")),
+        matchAnyOf(orders.userId, "userIds"),
         eq(performances.showId, sql.placeholder("showId")),
         inArray(orders.status, paidOrderStatuses),
       ),
@@ -30,8 +36,12 @@ const selectTicketsForShow = defineStatement((db) =>
     .prepare(),
 );
 
-export async function deriveVote(db: Queryable, key: VoteKey): Promise<DerivedVote> {
-  const rows = await selectTicketsForShow(db).execute(key);
+/** Newest order first. */
+function listVoterTickets(db: Queryable, voters: Voters) {
+  return selectTicketsForShow(db).execute(voters);
+}
+
+function getDerivedVote(rows: VoterTicket[]): DerivedVote {
   const usedTicket = rows.find((row) => row.status === "used");
   if (usedTicket) return { level: "attended", cityId: usedTicket.cityId };
   const purchasedTicket = rows.find((row) => row.kind === "purchase");
@@ -39,20 +49,39 @@ export async function deriveVote(db: Queryable, key: VoteKey): Promise<DerivedVo
   return { level: "want", cityId: null };
 }
 
-/**
- * Brings the viewer's vote in line with their tickets. An upgrade moves it to the performance's
- * city. Payment and check-in pass `createIfMissing`; a refund or an undo does not.
- */
-export async function updateVoteLevel(
-  tx: Transaction,
-  { createIfMissing, now, ...key }: VoteKey & { createIfMissing: boolean; now: Date },
-): Promise<void> {
-  const vote = await findVote(tx, key);
-  if (!vote && !createIfMissing) return;
-  const derived = await deriveVote(tx, key);
-  if (derived.level === vote?.level) return;
+export async function deriveVote(
+  db: Queryable,
+  { userId, showId }: { userId: string; showId: string },
+): Promise<DerivedVote> {
+  return getDerivedVote(await listVoterTickets(db, { userIds: [userId], showId }));
+}
 
-  const isDowngrade = vote && WEIGHT_BY_LEVEL[derived.level] < WEIGHT_BY_LEVEL[vote.level];
-  const cityId = isDowngrade ? vote.cityId : derived.cityId;
-  if (cityId) await saveVote(tx, { ...key, cityId, level: derived.level, updatedAt: now }, vote);
+/**
+ * Brings the votes of distinct viewers in line with their tickets. An upgrade moves a vote to the
+ * performance's city. Payment and check-in pass `createIfMissing`; a refund or an undo does not.
+ */
+export async function updateVoteLevels(
+  tx: Transaction,
+  { createIfMissing, now, ...voters }: Voters & { createIfMissing: boolean; now: Date },
+): Promise<void> {
+  const { userIds, showId } = voters;
+  const previousVotes = await listVotesForShow(tx, voters);
+  const voterTickets = await listVoterTickets(tx, voters);
+
+  const changes: VoteChange[] = [];
+  for (const userId of userIds) {
+    const previousVote = previousVotes.find((vote) => vote.userId === userId);
+    if (!previousVote && !createIfMissing) continue;
+    const { level, cityId: ticketCityId } = getDerivedVote(
+      voterTickets.filter((ticket) => ticket.userId === userId),
+    );
+    if (level === previousVote?.level) continue;
+
+    const isDowngrade =
+      previousVote && WEIGHT_BY_LEVEL[level] < WEIGHT_BY_LEVEL[previousVote.level];
+    const cityId = isDowngrade ? previousVote.cityId : ticketCityId;
+    if (cityId)
+      changes.push({ vote: { userId, showId, cityId, level, updatedAt: now }, previousVote });
+  }
+  await saveVotes(tx, showId, changes);
 }

@@ -2,7 +2,7 @@ import { randomInt } from "node:crypto";
 import { and, eq, sql } from "drizzle-orm";
 import type { Queryable } from "../../db/client.ts";
 import { type VoteLevel, votes, voteTotals } from "../../db/schema/votes.ts";
-import { bindParameter, defineStatement } from "../../db/statement.ts";
+import { bindParameter, defineStatement, matchAnyOf } from "../../db/statement.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { addPoints } from "../rewards/points.ts";
 
@@ -14,28 +14,15 @@ const SHARD_COUNT = 8;
 
 export type VoteRow = typeof votes.$inferSelect;
 
-const selectVote = defineStatement((db) =>
+export type VoteChange = { vote: VoteRow; previousVote: VoteRow | undefined };
+
+const selectVotes = defineStatement((db) =>
   db
     .select()
     .from(votes)
-    .where(
-      and(eq(votes.userId, sql.placeholder("userId")), eq(votes.showId, sql.placeholder("showId"))),
-    )
+    .where(and(matchAnyOf(votes.userId, "userIds"), eq(votes.showId, sql.placeholder("showId"))))
     .prepare(),
 );
-
-const upsertVote = defineStatement((db) => {
-  const changes = {
-    cityId: bindParameter("cityId"),
-    level: bindParameter("level"),
-    updatedAt: bindParameter("updatedAt"),
-  };
-  return db
-    .insert(votes)
-    .values({ userId: bindParameter("userId"), showId: bindParameter("showId"), ...changes })
-    .onDuplicateKeyUpdate({ set: changes })
-    .prepare();
-});
 
 const upsertTotal = defineStatement((db) =>
   db
@@ -56,58 +43,84 @@ const upsertTotal = defineStatement((db) =>
     .prepare(),
 );
 
-function getContribution(
-  vote: VoteRow | undefined,
-  cityId: string,
-): { score: number; wantCount: number } {
-  if (vote?.cityId !== cityId) return { score: 0, wantCount: 0 };
-  return { score: WEIGHT_BY_LEVEL[vote.level], wantCount: vote.level === "want" ? 1 : 0 };
+function sumVotes(rows: VoteRow[], cityId: string): { score: number; wantCount: number } {
+  const cityVotes = rows.filter((vote) => vote.cityId === cityId);
+  return {
+    score: cityVotes.reduce((score, vote) => score + WEIGHT_BY_LEVEL[vote.level], 0),
+    wantCount: cityVotes.filter((vote) => vote.level === "want").length,
+  };
 }
 
 async function updateTotals(
   tx: Transaction,
-  removedVote: VoteRow | undefined,
-  addedVote: VoteRow | undefined,
+  showId: string,
+  { removedVotes, addedVotes }: { removedVotes: VoteRow[]; addedVotes: VoteRow[] },
 ): Promise<void> {
   const shard = randomInt(SHARD_COUNT);
-  const changedVotes = [removedVote, addedVote].filter((vote) => vote !== undefined);
   // One lock order, so that votes moving between two cities do not deadlock.
-  for (const cityId of new Set(changedVotes.map((vote) => vote.cityId).sort())) {
-    const [before, after] = [
-      getContribution(removedVote, cityId),
-      getContribution(addedVote, cityId),
-    ];
+  const cityIds = new Set([...removedVotes, ...addedVotes].map((vote) => vote.cityId).sort());
+  for (const cityId of cityIds) {
+    const [removed, added] = [sumVotes(removedVotes, cityId), sumVotes(addedVotes, cityId)];
     await upsertTotal(tx).execute({
-      showId: changedVotes[0]?.showId,
+      showId,
       cityId,
       shard,
-      score: after.score - before.score,
-      wantCount: after.wantCount - before.wantCount,
+      score: added.score - removed.score,
+      wantCount: added.wantCount - removed.wantCount,
     });
   }
 }
 
+export function listVotesForShow(
+  db: Queryable,
+  voters: { userIds: string[]; showId: string },
+): Promise<VoteRow[]> {
+  return selectVotes(db).execute(voters);
+}
+
 export async function findVote(
   db: Queryable,
-  key: { userId: string; showId: string },
+  { userId, showId }: { userId: string; showId: string },
 ): Promise<VoteRow | undefined> {
-  const [vote] = await selectVote(db).execute(key);
+  const [vote] = await listVotesForShow(db, { userIds: [userId], showId });
   return vote;
 }
 
-export async function saveVote(
+/** Stores votes of different viewers for the show `showId`. */
+export async function saveVotes(
   tx: Transaction,
-  vote: VoteRow,
-  previousVote: VoteRow | undefined,
+  showId: string,
+  changes: VoteChange[],
 ): Promise<void> {
-  const { userId, showId, updatedAt } = vote;
-  if (!previousVote)
-    await addPoints(tx, { userId, reason: "vote", sourceId: showId, showId, now: updatedAt });
-  await upsertVote(tx).execute(vote);
-  await updateTotals(tx, previousVote, vote);
+  if (changes.length === 0) return;
+  const firstVotes = changes.filter((change) => !change.previousVote).map(({ vote }) => vote);
+  await addPoints(
+    tx,
+    ...firstVotes.map(({ userId, updatedAt: now }) => ({
+      userId,
+      reason: "vote" as const,
+      sourceId: showId,
+      showId,
+      now,
+    })),
+  );
+
+  const addedVotes = changes.map((change) => change.vote);
+  await tx
+    .insert(votes)
+    .values(addedVotes)
+    .onDuplicateKeyUpdate({
+      set: {
+        cityId: sql`values(${votes.cityId})`,
+        level: sql`values(${votes.level})`,
+        updatedAt: sql`values(${votes.updatedAt})`,
+      },
+    });
+  const removedVotes = changes.flatMap((change) => change.previousVote ?? []);
+  await updateTotals(tx, showId, { removedVotes, addedVotes });
 }
 
 export async function deleteVote(tx: Transaction, vote: VoteRow): Promise<void> {
   await tx.delete(votes).where(and(eq(votes.userId, vote.userId), eq(votes.showId, vote.showId)));
-  await updateTotals(tx, vote, undefined);
+  await updateTotals(tx, vote.showId, { removedVotes: [vote], addedVotes: [] });
 }

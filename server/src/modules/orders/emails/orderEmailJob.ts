@@ -1,5 +1,5 @@
 import type { Queryable } from "../../../db/client.ts";
-import { enqueueJob, type Job } from "../../../jobs/defineJob.ts";
+import { enqueueJobs, type Job } from "../../../jobs/defineJob.ts";
 import type { Locale } from "../../../lib/locale.ts";
 import { getOrderDetails } from "../readOrders.ts";
 import { isTicketAdmissible, listTicketsOfOrder } from "../tickets.ts";
@@ -9,6 +9,7 @@ import { renderTicketEmail } from "./ticketEmail.ts";
 export type Recipient = { email: string; locale: Locale };
 
 type OrderEmail = { kind: "tickets" | RefundEmailKind; orderId: string };
+type AddressedOrderEmail = OrderEmail & { recipient: Recipient | undefined };
 
 /** The payload carries the address, so the e-mail still goes out when the account is deleted. */
 export const sendOrderEmailJob: Job<OrderEmail & Recipient> = {
@@ -23,14 +24,21 @@ export const sendOrderEmailJob: Job<OrderEmail & Recipient> = {
   },
 };
 
-/** Does nothing without a recipient, which is the case after account deletion. */
-export async function enqueueOrderEmail(
+/** Skips an e-mail without a recipient, which is the case after account deletion. */
+export async function enqueueOrderEmails(
   tx: Queryable,
-  { kind, orderId, recipient, now }: OrderEmail & { recipient: Recipient | undefined; now: Date },
+  emails: AddressedOrderEmail[],
+  now: Date,
 ): Promise<void> {
-  if (!recipient) return;
-  await enqueueJob(tx, sendOrderEmailJob, {
-    payload: { kind, orderId, email: recipient.email, locale: recipient.locale },
-    now,
-  });
+  const payloads = emails.flatMap(({ kind, orderId, recipient }) =>
+    recipient ? [{ kind, orderId, email: recipient.email, locale: recipient.locale }] : [],
+  );
+  await enqueueJobs(tx, sendOrderEmailJob, { payloads, now });
+}
+
+export function enqueueOrderEmail(
+  tx: Queryable,
+  { now, ...email }: AddressedOrderEmail & { now: Date },
+): Promise<void> {
+  return enqueueOrderEmails(tx, [email], now);
 }
