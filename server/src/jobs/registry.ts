@@ -2,7 +2,9 @@ import { accountJobs } from "../modules/accounts/jobs.ts";
 import { awardJobs, awardTasks } from "../modules/awards/jobs.ts";
 import { orderJobs, orderTasks } from "../modules/orders/jobs.ts";
 import { publishingJobs, publishingTasks } from "../modules/publishing/jobs.ts";
+import { reportTasks } from "../modules/reports/jobs.ts";
 import { seatAlertTasks } from "../modules/seatAlerts/jobs.ts";
+import { voteTasks } from "../modules/votes/jobs.ts";
 import type { Job, PeriodicTask } from "./defineJob.ts";
 import { deleteExpiredRowsTask } from "./deleteExpiredRows.ts";
 import { sendEmailJob } from "./sendEmailJob.ts";
@@ -19,6 +21,8 @@ export const periodicTasks: PeriodicTask[] = [
   ...orderTasks,
   ...awardTasks,
   ...publishingTasks,
+  ...reportTasks,
   ...seatAlertTasks,
+  ...voteTasks,
   deleteExpiredRowsTask,
 ];

@@ -72,7 +72,10 @@ export const hallSeats = mysqlTable(
     y: int().notNull(),
     isWheelchairSpace: boolean().notNull().default(false),
   },
-  (table) => [primaryKey({ columns: [table.hallId, table.seatId] })],
+  (table) => [
+    primaryKey({ columns: [table.hallId, table.seatId] }),
+    index("hall_seats_summary").on(table.hallId, table.section, table.zone, table.y),
+  ],
 );
 
 export const performances = mysqlTable(

@@ -25,7 +25,10 @@ export const votes = mysqlTable(
   ],
 );
 
-/** Running sums of `votes`. A total is the sum of its shards, so buyers do not queue on one row. */
+/**
+ * Running sums of `votes`. A total is the sum of its shards, so buyers do not queue on one row.
+ * `mergeVoteShards` keeps the table near one row per show and city.
+ */
 export const voteTotals = mysqlTable(
   "vote_totals",
   {
@@ -35,5 +38,8 @@ export const voteTotals = mysqlTable(
     score: int().notNull(),
     wantCount: int().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.showId, table.cityId, table.shard] })],
+  (table) => [
+    primaryKey({ columns: [table.showId, table.cityId, table.shard] }),
+    index("vote_totals_shard").on(table.shard),
+  ],
 );

@@ -1,68 +1,40 @@
-import { count, sql, sum } from "drizzle-orm";
 import type { Queryable } from "../../db/client.ts";
-import { ledgerSources, matchEntries } from "./ledgerSources.ts";
-import { getPreviousPeriod, listDates, type Period, selectAccountingDate } from "./period.ts";
+import type { LedgerDayRow } from "../../db/schema/reports.ts";
+import { listLedgerDays } from "./ledgerDays.ts";
+import { getPreviousPeriod, listDates, type Period } from "./period.ts";
 import type { EntryType, LedgerFilter, LedgerTotals, SalesReport } from "./schemas.ts";
 
-type EntrySum = { entryCount: number; amountKzt: number };
-
-const EMPTY_SUM: EntrySum = { entryCount: 0, amountKzt: 0 };
-
-function createTotals(payment = EMPTY_SUM, refund = EMPTY_SUM): LedgerTotals {
-  return {
-    paymentCount: payment.entryCount,
-    paymentKzt: payment.amountKzt,
-    refundCount: refund.entryCount,
-    refundKzt: refund.amountKzt,
-    netKzt: payment.amountKzt - refund.amountKzt,
-  };
+/** With `type`, the sums of the other type are 0. */
+function sumDays(days: LedgerDayRow[], type?: EntryType): LedgerTotals {
+  const totals = { paymentCount: 0, paymentKzt: 0, refundCount: 0, refundKzt: 0 };
+  for (const day of days) {
+    if (type !== "refund") {
+      totals.paymentCount += day.paymentCount;
+      totals.paymentKzt += day.paymentKzt;
+    }
+    if (type !== "payment") {
+      totals.refundCount += day.refundCount;
+      totals.refundKzt += day.refundKzt;
+    }
+  }
+  return { ...totals, netKzt: totals.paymentKzt - totals.refundKzt };
 }
 
-async function sumEntries(db: Queryable, type: EntryType, filter: LedgerFilter): Promise<EntrySum> {
-  const { table } = ledgerSources[type];
-  const [row] = await db
-    .select({ entryCount: count(), amountKzt: sum(table.amountKzt) })
-    .from(table)
-    .where(matchEntries(type, filter));
-  return { entryCount: row?.entryCount ?? 0, amountKzt: Number(row?.amountKzt ?? 0) };
-}
-
-async function sumEntriesByDate(
+export async function getLedgerTotals(
   db: Queryable,
-  type: EntryType,
-  period: Period,
-): Promise<Map<string, EntrySum>> {
-  const { table, occurredAt } = ledgerSources[type];
-  const rows = await db
-    .select({
-      date: selectAccountingDate(occurredAt).as("accounting_date"),
-      entryCount: count(),
-      amountKzt: sum(table.amountKzt).mapWith(Number),
-    })
-    .from(table)
-    .where(matchEntries(type, period))
-    .groupBy(sql`accounting_date`);
-  return new Map(rows.map((row) => [row.date, row]));
-}
-
-export async function getLedgerTotals(db: Queryable, filter: LedgerFilter): Promise<LedgerTotals> {
-  const [payment, refund] = await Promise.all([
-    sumEntries(db, "payment", filter),
-    sumEntries(db, "refund", filter),
-  ]);
-  return createTotals(payment, refund);
+  { type, ...filter }: LedgerFilter,
+): Promise<LedgerTotals> {
+  return sumDays(await listLedgerDays(db, filter), type);
 }
 
 export async function getSalesReport(db: Queryable, period: Period): Promise<SalesReport> {
-  const [paymentsByDate, refundsByDate, totals, previousTotals] = await Promise.all([
-    sumEntriesByDate(db, "payment", period),
-    sumEntriesByDate(db, "refund", period),
-    getLedgerTotals(db, period),
-    getLedgerTotals(db, getPreviousPeriod(period)),
-  ]);
-  const days = listDates(period).map((date) => ({
-    date,
-    totals: createTotals(paymentsByDate.get(date), refundsByDate.get(date)),
-  }));
-  return { days, totals, previousTotals };
+  const days = await listLedgerDays(db, { from: getPreviousPeriod(period).from, to: period.to });
+  return {
+    days: listDates(period).map((date) => ({
+      date,
+      totals: sumDays(days.filter((day) => day.date === date)),
+    })),
+    totals: sumDays(days.filter((day) => day.date >= period.from)),
+    previousTotals: sumDays(days.filter((day) => day.date < period.from)),
+  };
 }

@@ -1,14 +1,13 @@
 import { and, type Column, gte, lt, type SQL, sql } from "drizzle-orm";
-import { HOUR_MS } from "../../lib/clock.ts";
+import { DAY_MS, HOUR_MS } from "../../lib/clock.ts";
 
 /** Accounts are kept in Kazakhstan's time, wherever the performance is. */
 const UTC_OFFSET_HOURS = 5;
-const DAY_MS = 24 * HOUR_MS;
 
 /** Calendar days as `2027-03-01`, both included. */
 export type Period = { from: string; to: string };
 
-function addDaysToDate(date: string, dayCount: number): string {
+export function addDaysToDate(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
@@ -45,4 +44,9 @@ export function selectAccountingDate(column: Column): SQL<string> {
 export function formatAccountingTime(instant: Date): string {
   const wallTime = new Date(instant.getTime() + UTC_OFFSET_HOURS * HOUR_MS);
   return `${wallTime.toISOString().slice(0, 19)}+0${UTC_OFFSET_HOURS}:00`;
+}
+
+/** The calendar day of an instant, as `2027-03-01`. */
+export function formatAccountingDate(instant: Date): string {
+  return formatAccountingTime(instant).slice(0, 10);
 }

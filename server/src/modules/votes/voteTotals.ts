@@ -1,21 +1,28 @@
-import { and, eq, gt, max, ne, sum } from "drizzle-orm";
+import { and, eq, gt, max, ne, type SQL, sum } from "drizzle-orm";
 import type { Queryable } from "../../db/client.ts";
 import { performances, shows } from "../../db/schema/catalog.ts";
 import { votes, voteTotals } from "../../db/schema/votes.ts";
 import type { VoteTotal } from "./schemas.ts";
 
-/** One total per published show and city with a vote. Its cost does not depend on the vote count. */
-export async function listVoteTotals(db: Queryable, now: Date): Promise<VoteTotal[]> {
-  const sums = db
+/** The sums of each show and city that has a vote. */
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Drizzle infers the query's columns.
+export function selectVoteSums(db: Queryable, condition?: SQL) {
+  return db
     .select({
       showId: voteTotals.showId,
       cityId: voteTotals.cityId,
-      score: sum(voteTotals.score).mapWith(Number).as("score"),
-      wantCount: sum(voteTotals.wantCount).mapWith(Number).as("want_count"),
+      score: sum(voteTotals.score).mapWith(Number).as("total_score"),
+      wantCount: sum(voteTotals.wantCount).mapWith(Number).as("total_want_count"),
     })
     .from(voteTotals)
+    .where(condition)
     .groupBy(voteTotals.showId, voteTotals.cityId)
-    .as("sums");
+    .having(({ score }) => gt(score, 0));
+}
+
+/** One total per published show and city with a vote. Its cost does not depend on the vote count. */
+export async function listVoteTotals(db: Queryable, now: Date): Promise<VoteTotal[]> {
+  const sums = selectVoteSums(db).as("sums");
   // A loose index scan of `votes_show_city`: it reads one entry per group. Any other column or
   // condition here would make it read every vote.
   const latestVotes = db
