@@ -5,7 +5,8 @@ import { createTestApp, type TestApp } from "../../../test/createTestApp.ts";
 import { createCity, createPerformance, createShow, createStaff } from "../../../test/factories.ts";
 import { createPaidOrder } from "../../../test/purchases.ts";
 import { getReport, TEST_PERIOD } from "../../../test/reports.ts";
-import { castVote, refundOrder } from "../../../test/votes.ts";
+import { castVote, refundOrder, withdrawVote } from "../../../test/votes.ts";
+import { shows } from "../../db/schema/catalog.ts";
 
 /** Two sold tickets of which one is scanned, one invitation and one refunded ticket. */
 async function createPerformanceWithSales(app: TestApp) {
@@ -66,6 +67,33 @@ describe("tour planning", () => {
       { cityName: "Aktau", wishCount: 1, score: 1, nextStartsAt: null },
       { cityName: "Almaty", wishCount: 0, score: 1 },
     ]);
+  });
+
+  it.each(["ticketCount", "attendedCount", "score"])("sorts by %s before paging", async (sort) => {
+    const app = await createTestApp();
+    await castVote(app, { showId: (await createShow(app)).id, cityId: (await createCity(app)).id });
+    const { showId, cityId } = await createPerformanceWithSales(app);
+
+    expect(await getReport(app, "tour-planning", { sort, perPage: 1 })).toMatchObject({
+      items: [{ id: `${showId}:${cityId}`, ticketCount: 3 }],
+      total: 2,
+    });
+  });
+
+  it("omits a row whose only vote was withdrawn", async () => {
+    const app = await createTestApp();
+    const target = { showId: (await createShow(app)).id, cityId: (await createCity(app)).id };
+    await withdrawVote(app, (await castVote(app, target)).viewer, target.showId);
+
+    expect(await getReport(app, "tour-planning")).toEqual({ items: [], total: 0 });
+  });
+
+  it("gives an unpublished show no score", async () => {
+    const app = await createTestApp();
+    await castVote(app, await createPerformance(app));
+    await app.db.update(shows).set({ published: false });
+
+    expect((await getReport(app, "tour-planning")).items).toMatchObject([{ score: 0 }]);
   });
 
   it("filters by city and show", async () => {
