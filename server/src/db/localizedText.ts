@@ -1,4 +1,5 @@
-import { type Column, or, type SQL, sql } from "drizzle-orm";
+import { and, type Column, or, type SQL, sql } from "drizzle-orm";
+import { containsText } from "../http/pagination.ts";
 import { type Locale, locales } from "../lib/locale.ts";
 
 function extractTranslation(column: Column, locale: Locale): SQL {
@@ -15,7 +16,10 @@ export function selectTranslation(column: Column, locale: Locale): SQL {
 
 /** A case-insensitive substring search in every translation, which skips the JSON syntax. */
 export function containsTranslation(column: Column, text: string): SQL | undefined {
-  return or(
-    ...locales.map((locale) => sql`locate(${text}, ${extractTranslation(column, locale)}) > 0`),
+  const jsonText = JSON.stringify(text).slice(1, -1);
+  return and(
+    // Rules out most rows before their JSON is parsed.
+    containsText(column, jsonText),
+    or(...locales.map((locale) => sql`locate(${text}, ${extractTranslation(column, locale)}) > 0`)),
   );
 }

@@ -2,7 +2,7 @@ import { expect, it } from "vitest";
 import { createTestApp } from "../../test/createTestApp.ts";
 import { createHall } from "../../test/factories.ts";
 import { hallSeats } from "../db/schema/catalog.ts";
-import { countCappedTotal } from "./cappedTotal.ts";
+import { countCappedTotal, deriveTotal } from "./cappedTotal.ts";
 
 async function countSeats(seatCount, page) {
   const app = await createTestApp();
@@ -22,3 +22,15 @@ it("caps the total of 1,001 rows", async () => {
 it("raises the cap on the last page below it", async () => {
   expect(await countSeats(1001, 40)).toEqual({ total: 1001, isTotalCapped: false });
 });
+
+it.each([
+  { page: 1, rowCount: 0, expectedTotal: 0 },
+  { page: 3, rowCount: 24, expectedTotal: 74 },
+  { page: 1, rowCount: 25, expectedTotal: undefined },
+  { page: 2, rowCount: 0, expectedTotal: undefined },
+])(
+  "derives $expectedTotal from $rowCount rows on page $page",
+  ({ page, rowCount, expectedTotal }) => {
+    expect(deriveTotal({ page, perPage: 25 }, rowCount)?.total).toBe(expectedTotal);
+  },
+);

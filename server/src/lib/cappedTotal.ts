@@ -15,6 +15,15 @@ export type CappedTotal = { total: number; isTotalCapped: boolean };
 
 export type CappedPage<Item> = CappedTotal & { items: Item[] };
 
+/** The total, if a page of `rowCount` rows is the last one. A text search then needs one scan, not two. */
+export function deriveTotal(
+  { page, perPage }: Pick<PageQuery, "page" | "perPage">,
+  rowCount: number,
+): CappedTotal | undefined {
+  const isLastPage = rowCount < perPage && (rowCount > 0 || page === 1);
+  return isLastPage ? { total: (page - 1) * perPage + rowCount, isTotalCapped: false } : undefined;
+}
+
 /** Counts up to the first multiple of 1,000 beyond the page, so that the next page is reachable. */
 export async function countCappedTotal(
   db: Queryable,

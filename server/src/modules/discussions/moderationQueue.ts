@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, isNotNull, isNull, or } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, isNull, or } from "drizzle-orm";
 import type { Queryable } from "../../db/client.ts";
 import { shows } from "../../db/schema/catalog.ts";
 import { postAuthors, postReports, posts } from "../../db/schema/discussions.ts";
@@ -10,7 +10,7 @@ import {
   getPageOrder,
   type PageQuery,
 } from "../../http/pagination.ts";
-import { type CappedPage, countCappedTotal } from "../../lib/cappedTotal.ts";
+import { type CappedPage, countCappedTotal, deriveTotal } from "../../lib/cappedTotal.ts";
 import type { ModeratedPost, ModeratedPostQuery, Suspension } from "./schemas.ts";
 
 const contactColumns = { email: profiles.email, displayName: profiles.displayName };
@@ -64,6 +64,9 @@ export async function listModeratedPosts(
     .leftJoin(profiles, eq(profiles.userId, posts.userId))
     .leftJoin(postAuthors, eq(postAuthors.userId, posts.userId))
     .orderBy(...order);
+  const total =
+    deriveTotal(query, rows.length) ??
+    (await countCappedTotal(db, query, { table: posts, condition }));
   return {
     items: rows.map(({ post, author, suspendedAt, ...details }) => ({
       ...post,
@@ -71,7 +74,7 @@ export async function listModeratedPosts(
       author: author && { ...author, isSuspended: suspendedAt !== null },
       createdAt: post.createdAt.toISOString(),
     })),
-    ...(await countCappedTotal(db, query, { table: posts, condition })),
+    ...total,
   };
 }
 
@@ -94,16 +97,17 @@ export async function listSuspensions(
     .orderBy(getPageOrder(query, { suspendedAt: postAuthors.suspendedAt }), postAuthors.userId)
     .limit(query.perPage)
     .offset(getPageOffset(query));
-  const [totals] = await db
-    .select({ total: count() })
+  const matches = db
+    .select({ id: postAuthors.userId })
     .from(postAuthors)
     .innerJoin(profiles, eq(profiles.userId, postAuthors.userId))
-    .where(condition);
+    .where(condition)
+    .as("matches");
   return {
     items: rows.map((row) => ({
       ...row,
       suspendedAt: requireFound(row.suspendedAt).toISOString(),
     })),
-    total: totals?.total ?? 0,
+    total: deriveTotal(query, rows.length)?.total ?? (await db.$count(matches)),
   };
 }

@@ -1,14 +1,11 @@
-import { and, count, countDistinct, eq, inArray, min } from "drizzle-orm";
+import { and, count, eq, inArray, min } from "drizzle-orm";
 import type { Queryable } from "../../db/client.ts";
+import { containsTranslation } from "../../db/localizedText.ts";
 import { type HallRow, halls, hallSeats, performances } from "../../db/schema/catalog.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { requireFound } from "../../http/errors.ts";
-import {
-  containsText,
-  getPageOffset,
-  getPageOrder,
-  type PageQuery,
-} from "../../http/pagination.ts";
+import { getPageOffset, getPageOrder, type PageQuery } from "../../http/pagination.ts";
+import { deriveTotal } from "../../lib/cappedTotal.ts";
 import type { HallSummary, StaffHall } from "./schemas.ts";
 
 /** Serializes edits of a hall with each other and with the creation of its performances. */
@@ -22,7 +19,7 @@ export async function listHalls(
   query: PageQuery,
 ): Promise<{ items: HallSummary[]; total: number }> {
   const condition = and(
-    query.q ? containsText(halls.name, query.q) : undefined,
+    query.q ? containsTranslation(halls.name, query.q) : undefined,
     query.ids ? inArray(halls.id, query.ids) : undefined,
   );
   const hallRows = await db
@@ -32,7 +29,10 @@ export async function listHalls(
     .orderBy(getPageOrder(query, { createdAt: halls.createdAt, name: halls.name }), halls.id)
     .limit(query.perPage)
     .offset(getPageOffset(query));
-  return { items: await summarizeHalls(db, hallRows), total: await db.$count(halls, condition) };
+  return {
+    items: await summarizeHalls(db, hallRows),
+    total: deriveTotal(query, hallRows.length)?.total ?? (await db.$count(halls, condition)),
+  };
 }
 
 export async function getHall(db: Queryable, hallId: string): Promise<StaffHall> {
@@ -49,35 +49,29 @@ export async function getHall(db: Queryable, hallId: string): Promise<StaffHall>
 
 async function summarizeHalls(db: Queryable, hallRows: HallRow[]): Promise<HallSummary[]> {
   const hallIds = hallRows.map((hall) => hall.id);
-  const seatCounts = await db
-    .select({
-      hallId: hallSeats.hallId,
-      seatCount: count(),
-      sectionCount: countDistinct(hallSeats.section),
-    })
-    .from(hallSeats)
-    .where(inArray(hallSeats.hallId, hallIds))
-    .groupBy(hallSeats.hallId);
-  const zones = await db
-    .select({ hallId: hallSeats.hallId, zone: hallSeats.zone })
-    .from(hallSeats)
-    .where(inArray(hallSeats.hallId, hallIds))
-    .groupBy(hallSeats.hallId, hallSeats.zone)
-    .orderBy(min(hallSeats.y), hallSeats.zone);
-  const performanceCounts = await db
-    .select({ hallId: performances.hallId, performanceCount: count() })
-    .from(performances)
-    .where(inArray(performances.hallId, hallIds))
-    .groupBy(performances.hallId);
+  const { hallId, section, zone } = hallSeats;
+  const [seatGroups, performanceCounts] = await Promise.all([
+    db
+      .select({ hallId, section, zone, seatCount: count() })
+      .from(hallSeats)
+      .where(inArray(hallId, hallIds))
+      .groupBy(hallId, section, zone)
+      .orderBy(min(hallSeats.y), zone),
+    db
+      .select({ hallId: performances.hallId, performanceCount: count() })
+      .from(performances)
+      .where(inArray(performances.hallId, hallIds))
+      .groupBy(performances.hallId),
+  ]);
 
   return hallRows.map(({ id, name }) => {
-    const counts = seatCounts.find((row) => row.hallId === id);
+    const groups = seatGroups.filter((group) => group.hallId === id);
     return {
       id,
       name,
-      seatCount: counts?.seatCount ?? 0,
-      sectionCount: counts?.sectionCount ?? 0,
-      zones: zones.filter((row) => row.hallId === id).map((row) => row.zone),
+      seatCount: groups.reduce((sum, group) => sum + group.seatCount, 0),
+      sectionCount: new Set(groups.map((group) => group.section)).size,
+      zones: [...new Set(groups.map((group) => group.zone))],
       performanceCount: performanceCounts.find((row) => row.hallId === id)?.performanceCount ?? 0,
     };
   });

@@ -140,6 +140,13 @@ describe("POST /staff/halls", () => {
 });
 
 describe("GET /staff/halls", () => {
+  it("does not match the language keys of a stored name", async () => {
+    const { app, client } = await createAdminClient();
+    await createHall(app);
+
+    expect((await client.get("/staff/halls").query({ q: "ru" })).body.total).toBe(0);
+  });
+
   it("lists matching halls with their counts and their zones from the stage", async () => {
     const { app, client } = await createAdminClient();
     await createHall(app);

@@ -7,7 +7,7 @@ import { staffMembers } from "../../db/schema/staff.ts";
 import { supportMessages, supportThreads } from "../../db/schema/support.ts";
 import { requireFound } from "../../http/errors.ts";
 import { containsText, getPageOffset, getPageOrder } from "../../http/pagination.ts";
-import { type CappedPage, countCappedTotal } from "../../lib/cappedTotal.ts";
+import { type CappedPage, countCappedTotal, deriveTotal } from "../../lib/cappedTotal.ts";
 import { formatVenueIso } from "../../lib/format.ts";
 import { type Locale, translateText } from "../../lib/locale.ts";
 import type { InboxQuery, StaffThread } from "./schemas.ts";
@@ -153,8 +153,8 @@ export async function listInboxThreads(
   const rows = await selectThreads(db)
     .where(inArray(id, threadIds))
     .orderBy(...order);
-  return {
-    items: await loadMessages(db, rows, locale),
-    ...(await countCappedTotal(db, query, { table: supportThreads, condition })),
-  };
+  const total =
+    deriveTotal(query, page.length) ??
+    (await countCappedTotal(db, query, { table: supportThreads, condition }));
+  return { items: await loadMessages(db, rows, locale), ...total };
 }

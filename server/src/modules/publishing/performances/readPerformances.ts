@@ -1,4 +1,5 @@
-import { and, count, eq, gt, inArray, lte, or, type SQL, sql } from "drizzle-orm";
+import { subMinutes } from "date-fns";
+import { and, eq, gt, inArray, lte, or, type SQL, sql } from "drizzle-orm";
 import type { AppContext } from "../../../context.ts";
 import type { Queryable } from "../../../db/client.ts";
 import { containsTranslation } from "../../../db/localizedText.ts";
@@ -12,11 +13,13 @@ import {
 import { performanceSeats } from "../../../db/schema/seats.ts";
 import { requireFound } from "../../../http/errors.ts";
 import { getPageOffset, getPageOrder } from "../../../http/pagination.ts";
+import { deriveTotal } from "../../../lib/cappedTotal.ts";
 import { formatVenueIso } from "../../../lib/format.ts";
 import { type Locale, translateText } from "../../../lib/locale.ts";
 import { getPosterUrl } from "../../catalog/posters.ts";
 import { hasSales } from "../conditions.ts";
 import { formatLocalTime } from "../localTime.ts";
+import { MAX_DURATION_MIN } from "../shows/schemas.ts";
 import type { PerformanceQuery, StaffPerformance } from "./schemas.ts";
 
 function selectPerformances({ db, clock }: AppContext) {
@@ -79,16 +82,13 @@ function serializePerformance(
   };
 }
 
-/** Matches each show and city once, not once per performance. */
-function matchText(db: Queryable, text: string): SQL | undefined {
-  const showIds = db
-    .select({ id: shows.id })
-    .from(shows)
-    .where(containsTranslation(shows.title, text));
-  const cityIds = db
-    .select({ id: cities.id })
-    .from(cities)
-    .where(containsTranslation(cities.name, text));
+/** Finds the shows and cities first: as subqueries, they are searched once per performance. */
+async function matchText(db: Queryable, text: string): Promise<SQL | undefined> {
+  const [showRows, cityRows] = await Promise.all([
+    db.select({ id: shows.id }).from(shows).where(containsTranslation(shows.title, text)),
+    db.select({ id: cities.id }).from(cities).where(containsTranslation(cities.name, text)),
+  ]);
+  const [showIds, cityIds] = [showRows.map(({ id }) => id), cityRows.map(({ id }) => id)];
   return or(
     inArray(performances.showId, showIds),
     inArray(performances.cityId, cityIds),
@@ -96,19 +96,34 @@ function matchText(db: Queryable, text: string): SQL | undefined {
   );
 }
 
-function createCondition(
+/** A performance is past once it has ended. Only one that started lately needs its show's duration. */
+function matchPeriod(db: Queryable, period: "upcoming" | "past", now: Date): SQL | undefined {
+  const { startsAt, showId } = performances;
+  const durationMin = db
+    .select({ durationMin: shows.durationMin })
+    .from(shows)
+    .where(eq(shows.id, showId));
+  const latestEndedStart = sql`${sql.param(now, startsAt)} - interval ${durationMin} minute`;
+  const earliestRunningStart = subMinutes(now, MAX_DURATION_MIN);
+  return period === "upcoming"
+    ? and(gt(startsAt, earliestRunningStart), or(gt(startsAt, now), gt(startsAt, latestEndedStart)))
+    : and(
+        lte(startsAt, now),
+        or(lte(startsAt, earliestRunningStart), lte(startsAt, latestEndedStart)),
+      );
+}
+
+async function createCondition(
   { db, clock }: AppContext,
   { ids, showId, cityId, hallId, period, q }: PerformanceQuery,
-): SQL | undefined {
-  const latestEndedStart = sql`${sql.param(clock.now(), performances.startsAt)} - interval ${shows.durationMin} minute`;
+): Promise<SQL | undefined> {
   return and(
     ids && inArray(performances.id, ids),
     showId ? eq(performances.showId, showId) : undefined,
     cityId ? eq(performances.cityId, cityId) : undefined,
     hallId ? eq(performances.hallId, hallId) : undefined,
-    period === "upcoming" ? gt(performances.startsAt, latestEndedStart) : undefined,
-    period === "past" ? lte(performances.startsAt, latestEndedStart) : undefined,
-    q ? matchText(db, q) : undefined,
+    period && matchPeriod(db, period, clock.now()),
+    q ? await matchText(db, q) : undefined,
   );
 }
 
@@ -118,31 +133,27 @@ export async function listPerformances(
   locale: Locale,
 ): Promise<{ items: StaffPerformance[]; total: number }> {
   const { db } = context;
-  const condition = createCondition(context, query);
+  const condition = await createCondition(context, query);
   const order = [
     getPageOrder(query, { startsAt: performances.startsAt }),
     getPageOrder(query, { id: performances.id }),
   ];
-  const isOwnShow = eq(shows.id, performances.showId);
   // The page is chosen first, so that seats are counted only for its rows.
-  const [page, [totals]] = await Promise.all([
-    db
-      .select({ id: performances.id })
-      .from(performances)
-      .innerJoin(shows, isOwnShow)
-      .where(condition)
-      .orderBy(...order)
-      .limit(query.perPage)
-      .offset(getPageOffset(query)),
-    db.select({ total: count() }).from(performances).innerJoin(shows, isOwnShow).where(condition),
-  ]);
+  const page = await db
+    .select({ id: performances.id })
+    // A text search reads every row, which is faster by a table scan than in that index's order.
+    .from(performances, { ignoreIndex: query.q ? ["performances_starts_at"] : [] })
+    .where(condition)
+    .orderBy(...order)
+    .limit(query.perPage)
+    .offset(getPageOffset(query));
   const performanceIds = page.map(({ id }) => id);
   const rows = await selectPerformances(context)
     .where(inArray(performances.id, performanceIds))
     .orderBy(...order);
   return {
     items: rows.map((row) => serializePerformance(context, row, locale)),
-    total: totals?.total ?? 0,
+    total: deriveTotal(query, page.length)?.total ?? (await db.$count(performances, condition)),
   };
 }
 

@@ -4,6 +4,7 @@ import { containsTranslation, selectTranslation } from "../../../db/localizedTex
 import { performances, type ShowRow, shows } from "../../../db/schema/catalog.ts";
 import { requireFound } from "../../../http/errors.ts";
 import { getPageOffset, getPageOrder } from "../../../http/pagination.ts";
+import { deriveTotal } from "../../../lib/cappedTotal.ts";
 import type { Locale } from "../../../lib/locale.ts";
 import { getPosterUrl } from "../../catalog/posters.ts";
 import { isUpcoming } from "../conditions.ts";
@@ -45,7 +46,7 @@ export async function listShows(
     .offset(getPageOffset(query));
   return {
     items: rows.map((show) => serializeShow(context, show)),
-    total: await context.db.$count(shows, condition),
+    total: deriveTotal(query, rows.length)?.total ?? (await context.db.$count(shows, condition)),
   };
 }
 

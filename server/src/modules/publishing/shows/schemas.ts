@@ -8,12 +8,14 @@ import {
   localizedTextSchema,
 } from "../../../http/schemas.ts";
 
+export const MAX_DURATION_MIN = 720;
+
 export const showInputSchema = z.object({
   title: createRequiredLocalizedTextSchema(160),
   description: createLocalizedTextSchema(5000),
   castLine: createLocalizedTextSchema(500),
   posterId: idSchema.nullable().default(null),
-  durationMin: z.int().min(1).max(720),
+  durationMin: z.int().min(1).max(MAX_DURATION_MIN),
   ageRating: z.enum(ageRatings),
   language: z.enum(showLanguages),
 });
