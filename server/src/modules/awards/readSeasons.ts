@@ -1,4 +1,4 @@
-import { desc, eq, lte, type SQL } from "drizzle-orm";
+import { desc, eq, getTableColumns, lte, type SQL } from "drizzle-orm";
 import type { AppContext } from "../../context.ts";
 import type { Queryable } from "../../db/client.ts";
 import { awardSeasons, type SeasonRow } from "../../db/schema/awards.ts";
@@ -12,7 +12,13 @@ import { listVoteTotals } from "../votes/voteTotals.ts";
 import { rankShows } from "./rankShows.ts";
 import type { AwardSeason, RankedShow, StaffSeason } from "./schemas.ts";
 
-type SeasonWithWinner = { season: SeasonRow; winnerTitle: LocalizedText | null };
+// `finalTotals` has an entry per show and city, so it is read only where it is needed.
+const { finalTotals: finalTotalsColumn, ...seasonColumns } = getTableColumns(awardSeasons);
+
+type SeasonWithWinner = {
+  season: Omit<SeasonRow, "finalTotals">;
+  winnerTitle: LocalizedText | null;
+};
 type SeasonQuery = { where?: SQL; orderBy?: SQL; limit?: number; offset?: number };
 
 function selectSeasons(
@@ -20,7 +26,7 @@ function selectSeasons(
   { where, orderBy = desc(awardSeasons.startsAt), limit = 1, offset = 0 }: SeasonQuery,
 ): Promise<SeasonWithWinner[]> {
   return db
-    .select({ season: awardSeasons, winnerTitle: shows.title })
+    .select({ season: seasonColumns, winnerTitle: shows.title })
     .from(awardSeasons)
     .leftJoin(shows, eq(shows.id, awardSeasons.winnerShowId))
     .where(where)
@@ -34,7 +40,18 @@ export async function getSeason(db: Queryable, seasonId: string): Promise<Season
   return requireFound(row);
 }
 
-function serializeSeason({ season, winnerTitle }: SeasonWithWinner, locale: Locale): AwardSeason {
+async function findFinalTotals(db: Queryable, seasonId: string): Promise<SeasonRow["finalTotals"]> {
+  const [row] = await db
+    .select({ finalTotals: finalTotalsColumn })
+    .from(awardSeasons)
+    .where(eq(awardSeasons.id, seasonId));
+  return row?.finalTotals ?? null;
+}
+
+function serializeSeason(
+  { season, winnerTitle }: SeasonWithWinner,
+  locale: Locale,
+): Omit<AwardSeason, "finalTotals"> {
   return {
     ...season,
     title: translateText(season.title, locale),
@@ -46,13 +63,21 @@ function serializeSeason({ season, winnerTitle }: SeasonWithWinner, locale: Loca
 }
 
 /** The latest season that has started. */
+async function findCurrentRow(db: Queryable, now: Date): Promise<SeasonWithWinner | undefined> {
+  const [row] = await selectSeasons(db, { where: lte(awardSeasons.startsAt, now) });
+  return row;
+}
+
 export async function findCurrentSeason(
   db: Queryable,
   now: Date,
   locale: Locale,
 ): Promise<AwardSeason | null> {
-  const [row] = await selectSeasons(db, { where: lte(awardSeasons.startsAt, now) });
-  return row ? serializeSeason(row, locale) : null;
+  const row = await findCurrentRow(db, now);
+  if (!row) return null;
+  const { id, state } = row.season;
+  const finalTotals = state === "closed" ? await findFinalTotals(db, id) : null;
+  return { ...serializeSeason(row, locale), finalTotals };
 }
 
 async function serializeStaffSeasons(
@@ -61,11 +86,11 @@ async function serializeStaffSeasons(
   locale: Locale,
 ): Promise<StaffSeason[]> {
   const now = clock.now();
-  const currentSeason = await findCurrentSeason(db, now, locale);
+  const currentRow = await findCurrentRow(db, now);
   return rows.map((row) => ({
     ...serializeSeason(row, locale),
     title: row.season.title,
-    isCurrent: row.season.id === currentSeason?.id,
+    isCurrent: row.season.id === currentRow?.season.id,
     hasStarted: row.season.startsAt <= now,
     isOverdue: row.season.state !== "closed" && row.season.endsAt <= now,
   }));
@@ -103,7 +128,8 @@ export async function getSeasonRanking(
   seasonId: string,
   locale: Locale,
 ): Promise<RankedShow[]> {
-  const { finalTotals, finalistShowIds } = (await getSeason(db, seasonId)).season;
+  const { finalistShowIds } = (await getSeason(db, seasonId)).season;
+  const finalTotals = await findFinalTotals(db, seasonId);
   const totals = finalTotals ?? (await listVoteTotals(db, clock.now()));
   const storedShowIds = new Set([...finalistShowIds, ...totals.map(({ showId }) => showId)]);
   const candidates = finalTotals
