@@ -1,15 +1,17 @@
 import { subDays } from "date-fns";
-import { eq, type SQL } from "drizzle-orm";
+import { eq, inArray, type SQL } from "drizzle-orm";
 import type { AppContext } from "../../context.ts";
 import type { Queryable } from "../../db/client.ts";
-import { cities, halls, performances, shows } from "../../db/schema/catalog.ts";
-import { orders, payments, refunds } from "../../db/schema/orders.ts";
+import { orders } from "../../db/schema/orders.ts";
 import { profiles } from "../../db/schema/profiles.ts";
 import { requireFound } from "../../http/errors.ts";
 import type { Locale } from "../../lib/locale.ts";
 import { translateSection } from "../catalog/halls.ts";
-import { performanceDetailsColumns } from "../catalog/performanceDetails.ts";
-import { type OrderDetails, serializeOrder } from "../orders/readOrders.ts";
+import {
+  listMatchingOrderDetails,
+  type OrderDetails,
+  serializeOrder,
+} from "../orders/readOrders.ts";
 import { listTicketsOfOrder } from "../orders/tickets.ts";
 import { getOrderHistory } from "./getOrderHistory.ts";
 import type { StaffOrder, StaffOrderSummary } from "./schemas.ts";
@@ -21,29 +23,21 @@ export function getOverdueRefundCutoff(now: Date): Date {
   return subDays(now, 1);
 }
 
-export function selectStaffOrders(
+export async function selectStaffOrders(
   db: Queryable,
   condition: SQL,
   order: SQL[] = [],
 ): Promise<StaffOrderDetails[]> {
-  return db
-    .select({
-      order: orders,
-      payment: payments,
-      refund: refunds,
-      email: profiles.email,
-      ...performanceDetailsColumns,
-    })
-    .from(orders)
-    .innerJoin(performances, eq(performances.id, orders.performanceId))
-    .innerJoin(shows, eq(shows.id, performances.showId))
-    .innerJoin(cities, eq(cities.id, performances.cityId))
-    .innerJoin(halls, eq(halls.id, performances.hallId))
-    .leftJoin(payments, eq(payments.orderId, orders.id))
-    .leftJoin(refunds, eq(refunds.orderId, orders.id))
-    .leftJoin(profiles, eq(profiles.userId, orders.userId))
-    .where(condition)
-    .orderBy(...order);
+  const rows = await listMatchingOrderDetails(db, condition, order);
+  const userIds = rows.flatMap((row) => row.order.userId ?? []);
+  const viewers = await db
+    .select({ userId: profiles.userId, email: profiles.email })
+    .from(profiles)
+    .where(inArray(profiles.userId, userIds));
+  return rows.map((row) => ({
+    ...row,
+    email: viewers.find(({ userId }) => userId === row.order.userId)?.email ?? null,
+  }));
 }
 
 export function serializeOrderSummary(

@@ -1,4 +1,4 @@
-import { desc, eq, sql } from "drizzle-orm";
+import { desc, eq, type SQL, sql } from "drizzle-orm";
 import { paymentPaths } from "../../adapters/paymentGateway.ts";
 import type { Queryable } from "../../db/client.ts";
 import { cities, halls, performances, shows } from "../../db/schema/catalog.ts";
@@ -73,6 +73,16 @@ export async function getOwnOrderDetails(
 /** Every order of the viewer, newest first. */
 export function listOrderDetails(db: Queryable, userId: string): Promise<OrderDetails[]> {
   return selectByUserId(db).execute({ userId });
+}
+
+export function listMatchingOrderDetails(
+  db: Queryable,
+  condition: SQL,
+  order: SQL[],
+): Promise<OrderDetails[]> {
+  return selectOrderDetails(db)
+    .where(condition)
+    .orderBy(...order);
 }
 
 export function serializeOrderPerformance(
