@@ -43,6 +43,11 @@ declare global {
 if (isBrowser) {
   window.sahnaFakes = services;
   window.sahnaNavigation = navigationRef;
+  // A multiline input grows with its text on a phone; a textarea has a fixed row count.
+  document.head.insertAdjacentHTML(
+    "beforeend",
+    "<style>textarea { field-sizing: content }</style>",
+  );
 }
 
 registerRootComponent(createApp(services).App);

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, TextInput, View } from "react-native";
 import DraftGuard from "@/components/DraftGuard";
@@ -24,8 +24,6 @@ type Props = {
   isSendDisabled?: boolean;
   hint?: string;
   error?: string;
-  /** Shown above the input, such as a `Banner`. */
-  children?: ReactNode;
 };
 
 /** A message input with a counter and a Send button; pass it as the `footer` of `Screen`. */
@@ -40,7 +38,6 @@ export default function Composer({
   isSendDisabled = false,
   hint,
   error,
-  children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -56,12 +53,10 @@ export default function Composer({
 
   return (
     <StickyAction>
-      {children}
       <View style={styles.row}>
         <TextInput
           aria-label={label}
           multiline
-          numberOfLines={text === "" ? 1 : undefined}
           maxFontSizeMultiplier={2}
           placeholder={placeholder}
           placeholderTextColor={colors.textSecondary}

@@ -1,14 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import type { StackPageProps } from "@/app/navigation";
 import Composer from "@/components/Composer";
 import QueryContent from "@/components/QueryContent";
 import Screen from "@/components/Screen";
 import SignedOutState from "@/components/SignedOutState";
-import Skeleton from "@/components/Skeleton";
-import { radii, SCREEN_PADDING, spacing } from "@/constants/layout";
 import { useDraft } from "@/hooks/useDraft";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useSession } from "@/hooks/useSession";
@@ -20,6 +17,7 @@ import {
 } from "@/lib/api/support";
 import { MAX_SUPPORT_MESSAGE_LENGTH } from "@/lib/messageLength";
 import Conversation from "./components/Conversation";
+import ConversationSkeleton from "./components/ConversationSkeleton";
 
 export default function SupportThreadPage({
   route,
@@ -70,25 +68,10 @@ export default function SupportThreadPage({
   );
 
   return (
-    <Screen isScrollable={false} footer={composer}>
+    <Screen isScrollable={!query.data} footer={composer}>
       <QueryContent query={query} skeleton={<ConversationSkeleton />}>
         {(thread) => <Conversation thread={thread} query={query} />}
       </QueryContent>
     </Screen>
   );
 }
-
-function ConversationSkeleton(): ReactElement {
-  return (
-    <View style={styles.skeleton}>
-      <Skeleton height={88} radius={radii.lg} />
-      <Skeleton width="70%" height={72} radius={radii.lg} style={styles.ownMessage} />
-      <Skeleton width="80%" height={104} radius={radii.lg} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.md, padding: SCREEN_PADDING },
-  ownMessage: { alignSelf: "flex-end" },
-});

@@ -1,16 +1,14 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useLayoutEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import type { StackPageProps } from "@/app/navigation";
 import IconButton from "@/components/IconButton";
 import QueryContent from "@/components/QueryContent";
 import Screen from "@/components/Screen";
-import Skeleton from "@/components/Skeleton";
-import { radii, SCREEN_PADDING, spacing } from "@/constants/layout";
 import type { Post } from "@/lib/api/generated/types.gen";
 import { useDiscussion } from "@/lib/api/posts";
 import DeletePostModal from "./components/DeletePostModal";
+import DiscussionSkeleton from "./components/DiscussionSkeleton";
 import PostActionsSheet from "./components/PostActionsSheet";
 import PostComposer from "./components/PostComposer";
 import PostList from "./components/PostList";
@@ -44,7 +42,7 @@ export default function DiscussionPage({
   );
 
   return (
-    <Screen isScrollable={false} footer={composer}>
+    <Screen isScrollable={!query.data} footer={composer}>
       <QueryContent query={query} skeleton={<DiscussionSkeleton />}>
         {(discussion) => (
           <PostList
@@ -68,16 +66,3 @@ export default function DiscussionPage({
     </Screen>
   );
 }
-
-function DiscussionSkeleton(): ReactElement {
-  return (
-    <View style={styles.skeleton}>
-      <Skeleton width="60%" height={56} radius={radii.md} />
-      <Skeleton height={104} radius={radii.lg} />
-      <Skeleton height={128} radius={radii.lg} />
-      <Skeleton height={104} radius={radii.lg} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({ skeleton: { gap: spacing.sm, padding: SCREEN_PADDING } });

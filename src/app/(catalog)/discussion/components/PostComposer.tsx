@@ -1,8 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
-import Banner from "@/components/Banner";
 import Button from "@/components/Button";
 import Composer from "@/components/Composer";
 import FieldError from "@/components/FieldError";
@@ -19,13 +17,13 @@ import {
 import { formatCountdown } from "@/lib/formatDate";
 import { MAX_POST_LENGTH } from "@/lib/messageLength";
 import RulesSheet from "./RulesSheet";
+import SuspensionNotice from "./SuspensionNotice";
 
 type Props = { showId: string; onPosted: () => void };
 
 /** Send leads through sign-in and the posting rules, where needed, and then posts once. */
 export default function PostComposer({ showId, onPosted }: Props): ReactElement {
   const { t } = useTranslation("discussion");
-  const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
   const draft = useDraft();
   const cooldown = useCountdown();
@@ -89,6 +87,8 @@ export default function PostComposer({ showId, onPosted }: Props): ReactElement 
     draft.setText(text);
   }
 
+  if (isSuspended) return <SuspensionNotice />;
+
   const isInCooldown = cooldown.secondsLeft > 0;
 
   return (
@@ -101,24 +101,12 @@ export default function PostComposer({ showId, onPosted }: Props): ReactElement 
         onChangeText={changeText}
         onSend={sendDraft}
         isSending={statusLoading.isPending || creation.isPending}
-        isSendDisabled={isSuspended || isInCooldown}
+        isSendDisabled={isInCooldown}
         hint={
           isInCooldown ? t("cooldown", { time: formatCountdown(cooldown.secondsLeft) }) : undefined
         }
-        error={isSuspended ? undefined : errorMessage}
-      >
-        {isSuspended && (
-          <>
-            <Banner tone="warning" icon="slash" message={t("suspended")} />
-            <Button
-              variant="link"
-              size="compact"
-              label={t("contactSupport")}
-              onPress={() => navigation.navigate("NewSupportThread")}
-            />
-          </>
-        )}
-      </Composer>
+        error={errorMessage}
+      />
       <RulesSheet isVisible={messageAwaitingRules !== null} onClose={closeRules}>
         {acceptance.isError && <FieldError message={getErrorMessage(acceptance.error)} />}
         <Button label={t("rules.accept")} isBusy={acceptance.isPending} onPress={acceptRules} />

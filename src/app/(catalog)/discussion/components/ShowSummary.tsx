@@ -17,7 +17,7 @@ export default function ShowSummary({ showId, postCount }: Props): ReactElement 
       <Poster url={show?.posterThumbnailUrl} size={56} />
       <View style={styles.titles}>
         {show && (
-          <Text variant="showTitle" role="heading">
+          <Text variant="showTitle" role="heading" numberOfLines={2}>
             {show.title}
           </Text>
         )}
