@@ -43,6 +43,9 @@ export const purchaseSlice = createSlice({
       if (!state.ordersBeingChecked.some(({ id }) => id === order.id))
         state.ordersBeingChecked.push(order);
     },
+    removeOrderBeingChecked(state, { payload: orderId }: PayloadAction<string>) {
+      state.ordersBeingChecked = state.ordersBeingChecked.filter(({ id }) => id !== orderId);
+    },
     recordOrderResult(state, { payload: order }: PayloadAction<Order>) {
       state.ordersBeingChecked = state.ordersBeingChecked.filter(({ id }) => id !== order.id);
       if (order.status === "paid")
@@ -57,6 +60,7 @@ export const {
   saveHold,
   markHoldReleased,
   recordPaymentStart,
+  removeOrderBeingChecked,
   recordOrderResult,
 } = purchaseSlice.actions;
 

@@ -10,8 +10,8 @@ import {
 import { useSession } from "@/hooks/useSession";
 import type { AppDispatch } from "@/store/createStore";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { recordOrderResult } from "@/store/purchaseSlice";
-import { getErrorStatus } from "./errors";
+import { recordOrderResult, removeOrderBeingChecked } from "@/store/purchaseSlice";
+import { getErrorCode, getErrorStatus } from "./errors";
 import { getOrderQueryKey } from "./generated/@tanstack/react-query.gen";
 import { createOrder, getOrder } from "./generated/sdk.gen";
 import type { Order } from "./generated/types.gen";
@@ -25,6 +25,11 @@ function isChangedByPayment({ meta, queryKey }: Query): boolean {
   return meta?.persistence !== "public" && operationId !== "getOrder" && operationId !== "getHall";
 }
 
+/** Checks the API's error code: a proxy can answer 404 for an order that exists. */
+export function isOrderNotFound(error: unknown): boolean {
+  return getErrorCode(error) === "not_found";
+}
+
 /** Every read of an order goes through here, so its result is recorded whichever poll sees it. */
 function createOrderQuery(orderId: string, dispatch: AppDispatch): UseQueryOptions<Order> {
   const path = { id: orderId };
@@ -32,7 +37,10 @@ function createOrderQuery(orderId: string, dispatch: AppDispatch): UseQueryOptio
     queryKey: getOrderQueryKey({ path }),
     staleTime: (query) => (query.state.data?.status === "paid" ? Infinity : 0),
     async queryFn({ client, signal }) {
-      const { data: order } = await getOrder({ path, signal });
+      const { data: order } = await getOrder({ path, signal }).catch((error: unknown) => {
+        if (isOrderNotFound(error)) dispatch(removeOrderBeingChecked(orderId));
+        throw error;
+      });
       if (order.status !== "pending") dispatch(recordOrderResult(order));
       if (order.status === "paid") void client.invalidateQueries({ predicate: isChangedByPayment });
       return order;
@@ -47,8 +55,10 @@ export function usePolledOrder(orderId: string, isPolling: boolean): UseQueryRes
   return useQuery({
     ...createOrderQuery(orderId, dispatch),
     enabled: isSignedIn && isPolling,
-    refetchInterval: ({ state }) =>
-      (state.data?.status ?? "pending") === "pending" ? RESULT_POLL_INTERVAL_MS : false,
+    refetchInterval({ state: { data: order, error } }) {
+      const isPending = (order?.status ?? "pending") === "pending" && !isOrderNotFound(error);
+      return isPending && RESULT_POLL_INTERVAL_MS;
+    },
   });
 }
 

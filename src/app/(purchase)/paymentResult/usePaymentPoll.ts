@@ -1,8 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { getErrorStatus } from "@/lib/api/errors";
 import type { Order } from "@/lib/api/generated/types.gen";
-import { useOrdersBeingChecked, usePolledOrder } from "@/lib/api/orders";
+import { isOrderNotFound, useOrdersBeingChecked, usePolledOrder } from "@/lib/api/orders";
 import { getPaymentOutcome, type PaymentOutcome } from "./paymentOutcome";
 
 const POLL_TIMEOUT_MS = 60_000;
@@ -14,7 +13,7 @@ type PaymentPoll = {
   restartPoll: () => void;
 };
 
-/** Polls for up to 60 s each time the screen gains focus, which is when the payment page closes. */
+/** Polls for up to 60 s once the screen has focus, which it gains when the payment page closes. */
 export function usePaymentPoll(orderId: string): PaymentPoll {
   const isFocused = useIsFocused();
   const [hasTimedOut, setHasTimedOut] = useState(false);
@@ -35,7 +34,7 @@ export function usePaymentPoll(orderId: string): PaymentPoll {
   return {
     order,
     outcome: isRecheckingDecline ? "checking" : outcome,
-    isNotFound: getErrorStatus(query.error) === 404,
+    isNotFound: isOrderNotFound(query.error),
     restartPoll: () => setHasTimedOut(false),
   };
 }

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { getVenueTimeInDays } from "@dev/apiServer/fixtures/dates";
 import { createTickets } from "@dev/apiServer/fixtures/tickets";
+import { createErrorResponse } from "@dev/apiServer/route";
 import { renderApp } from "@dev/testing/renderApp";
 import { recordPaymentStart } from "@/store/purchaseSlice";
 
@@ -12,10 +13,13 @@ function renderTickets(tickets) {
   });
 }
 
-function addOrderBeingChecked(app, serverStatus = "pending") {
+function addOrderBeingChecked(app, { serverStatus = "pending", errorResponse } = {}) {
   const seats = createTickets({ seatCount: 1 });
   const order = { id: "order-1", status: "pending", performance: seats[0].performance, seats };
-  app.server.override("GET /orders/:id", { body: { ...order, status: serverStatus } });
+  app.server.override(
+    "GET /orders/:id",
+    errorResponse ?? { body: { ...order, status: serverStatus } },
+  );
   act(() => void app.store.dispatch(recordPaymentStart({ holdId: "hold-1", order })));
 }
 
@@ -73,10 +77,30 @@ it("replaces an order being checked with its tickets once it is paid", async () 
   await screen.findByText("No tickets yet");
   app.server.state.tickets = createTickets();
 
-  addOrderBeingChecked(app, "paid");
+  addOrderBeingChecked(app, { serverStatus: "paid" });
 
   expect(await screen.findByText("Valid")).toBeOnTheScreen();
   expect(screen.queryByText("Checking payment")).toBeNull();
+});
+
+it("removes an order being checked that the server does not have", async () => {
+  const app = await renderTickets([]);
+  await screen.findByText("No tickets yet");
+
+  addOrderBeingChecked(app, { errorResponse: createErrorResponse(404, "not_found", "Not found.") });
+
+  expect(screen.getByText("Checking payment")).toBeOnTheScreen();
+  expect(await screen.findByText("No tickets yet")).toBeOnTheScreen();
+});
+
+it("keeps an order being checked after a 404 without the API's error code", async () => {
+  const app = await renderTickets([]);
+
+  addOrderBeingChecked(app, { errorResponse: { status: 404 } });
+  await waitFor(() => expect(app.server.getRequests("GET /orders/:id")).toHaveLength(1));
+  await waitFor(() => expect(app.queryClient.isFetching()).toBe(0));
+
+  expect(screen.getByText("Checking payment")).toBeOnTheScreen();
 });
 
 it("downloads the tickets again when the tab regains focus", async () => {
