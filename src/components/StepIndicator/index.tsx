@@ -1,23 +1,22 @@
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Card from "@/components/Card";
 import Icon from "@/components/Icon";
 import Text from "@/components/Text";
 import { radii } from "@/constants/layout";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { useTheme } from "@/hooks/useTheme";
 
 const STEPS = ["seats", "review", "payment"] as const;
-const MIN_WIDTH_FOR_ALL_LABELS = 340;
 
 type Props = { currentStep: (typeof STEPS)[number] };
 
 export default function StepIndicator({ currentStep }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
   const currentIndex = STEPS.indexOf(currentStep);
-  const showsAllLabels = width / fontScale >= MIN_WIDTH_FOR_ALL_LABELS;
+  const showsAllLabels = !useIsNarrowScreen();
 
   return (
     <Card

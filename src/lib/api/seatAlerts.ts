@@ -7,6 +7,7 @@ import {
 import { useSession } from "@/hooks/useSession";
 import { getErrorStatus } from "./errors";
 import {
+  getPerformanceQueryKey,
   listPerformancesQueryKey,
   listSeatAlertsOptions,
 } from "./generated/@tanstack/react-query.gen";
@@ -37,6 +38,7 @@ export function useSetSeatAlert(performanceId: string): UseMutationResult<unknow
       // The performance has seats again, or is no longer on sale.
       if (getErrorStatus(error) !== 409) return;
       void queryClient.invalidateQueries({ queryKey: listPerformancesQueryKey() });
+      void queryClient.invalidateQueries({ queryKey: getPerformanceQueryKey(options) });
     },
   });
 }

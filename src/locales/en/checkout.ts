@@ -2,14 +2,10 @@ export default {
   heldFor: "Your seats are held for",
   holdEnded: "Your seats are no longer held",
   chooseAgain: "Choose seats again",
-  ticketCount_one: "{{count}} ticket",
-  ticketCount_other: "{{count}} tickets",
   total: "Total",
   pay: "Pay {{total}}",
   orderFailed: "Couldn't prepare the payment",
   refund: {
-    until: "Full refund until {{date}}",
-    untilHint: "72 hours before the start",
     closed: "This purchase can't be refunded",
     closedHint:
       "The start is less than 72 hours away. If the performance is cancelled, you get all your money back.",
@@ -73,8 +69,10 @@ export default {
   reopenPage: "Back to the payment page",
   toPlaybill: "Go to the playbill",
   contactSupport: "Contact support",
-  orderNumber: "Order {{number}}",
-  notFound: "We couldn't find this order",
+  notFound: {
+    title: "We couldn't find this order",
+    message: "If your card was charged, write to us and we'll look into it.",
+  },
   signedOut: {
     title: "Sign in to see this order",
     message: "If you paid, your tickets are waiting in your account.",

@@ -49,7 +49,7 @@ export default {
     },
     soldOut: {
       title: "Sold out",
-      message: "On the show's page you can ask us to tell you when seats come back.",
+      message: "Seats come back when someone returns a ticket. We can tell you when they do.",
     },
     otherDates: "See all dates",
   },

@@ -10,7 +10,6 @@ export default {
   unread: "New reply",
   team: "Festival team",
   you: "You",
-  orderNumber: "Order {{number}}",
   orderStatuses: {
     pending: "Awaiting payment",
     paid: "Paid",

@@ -43,7 +43,6 @@ export default {
   section: "Section",
   row: "Row",
   seat: "Seat",
-  seatLine: "{{section}}, row {{row}}, seat {{label}}",
   venueTime: "{{city}} time",
   previousTime: "Was",
   rescheduledNotice: "The time has changed. Your seat and QR code stay the same.",
@@ -56,7 +55,9 @@ export default {
   refund: {
     request: "Request refund",
     until: "Full refund until {{date}}",
+    untilHint: "72 hours before the start",
     anyTime: "Full refund at any time",
+    anyTimeHint: "The performance is cancelled",
     deadlinePassed: "Refunds close 72 hours before the start.",
     ticketUsed: "An order with a used ticket can't be refunded here.",
     contactSupport: "Contact support",

@@ -6,11 +6,10 @@ export default {
     refund: "Ақшаны қайтару",
     partnership: "Серіктестік",
   },
-  statuses: { open: "Жауап күтілуде", answered: "Жауап берілді", closed: "Жабылды" },
+  statuses: { open: "Жауап күтілуде", answered: "Жауап бар", closed: "Жабылды" },
   unread: "Жаңа жауап",
   team: "Фестиваль командасы",
   you: "Сіз",
-  orderNumber: "Тапсырыс {{number}}",
   orderStatuses: {
     pending: "Төлем күтілуде",
     paid: "Төленді",

@@ -1,6 +1,6 @@
 export default {
   stage: "СЦЕНА",
-  seat: "{{section}}, ряд {{row}}, место {{label}}",
+  seat: "{{section}}, ряд\u00a0{{row}}, место\u00a0{{label}}",
   seatShort: "Ряд {{row}}, место {{label}}",
   wheelchairSpace: "место для кресла-коляски",
   status: { free: "Свободно", held: "Бронь", sold: "Продано" },
@@ -49,7 +49,7 @@ export default {
     cancelled: { title: "Показ отменён", message: "Возможно, спектакль идёт в другие даты." },
     soldOut: {
       title: "Все билеты проданы",
-      message: "На странице спектакля можно подписаться: сообщим, когда места появятся.",
+      message: "Места освобождаются, когда кто-то сдаёт билет. Мы можем сообщить вам об этом.",
     },
     otherDates: "Все даты",
   },

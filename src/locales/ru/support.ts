@@ -10,7 +10,6 @@ export default {
   unread: "Новый ответ",
   team: "Команда фестиваля",
   you: "Вы",
-  orderNumber: "Заказ {{number}}",
   orderStatuses: {
     pending: "Ждёт оплаты",
     paid: "Оплачен",

@@ -99,7 +99,7 @@ export default function CheckoutPage({
         </Card>
       )}
       {order && <OrderSummary order={order} />}
-      {order && (
+      {order && canPay && (
         <PurchaseTerms refundDeadline={isRefundable ? order.performance.refundDeadline : null} />
       )}
       {orderError && canPay && (

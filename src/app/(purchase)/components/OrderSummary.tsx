@@ -15,7 +15,7 @@ import SeatPrices from "./SeatPrices";
 type Props = { order: Order };
 
 export default function OrderSummary({ order }: Props): ReactElement {
-  const { t } = useTranslation("checkout");
+  const { t } = useTranslation(["checkout", "tickets"]);
   const language = useLanguage();
   const { performance, seats } = order;
 
@@ -34,7 +34,7 @@ export default function OrderSummary({ order }: Props): ReactElement {
       </Card>
       <Card>
         <Text variant="section" role="heading">
-          {t("ticketCount", { count: seats.length })}
+          {t("tickets:ticketCount", { count: seats.length })}
         </Text>
         <SeatPrices seats={seats} totalLabel={t("total")} totalKzt={order.totalKzt} />
       </Card>

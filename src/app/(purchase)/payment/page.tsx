@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactElement } from "react";
 import type { StackPageProps } from "@/app/navigation";
-import Screen from "@/components/Screen";
 import { useOrdersBeingChecked } from "@/lib/api/orders";
 import HostedPage from "./components/HostedPage";
 
@@ -8,7 +7,7 @@ import HostedPage from "./components/HostedPage";
 export default function PaymentPage({
   route,
   navigation,
-}: StackPageProps<"Payment">): ReactElement {
+}: StackPageProps<"Payment">): ReactElement | null {
   const ordersBeingChecked = useOrdersBeingChecked();
   // Kept in state: the order leaves that list when it resolves, while its page may still be open.
   const [order] = useState(() => ordersBeingChecked.find(({ id }) => id === route.params.orderId));
@@ -22,9 +21,5 @@ export default function PaymentPage({
     if (!order) navigation.goBack();
   }, [order, navigation]);
 
-  return (
-    <Screen isScrollable={false}>
-      {order && <HostedPage order={order} onClose={closePage} />}
-    </Screen>
-  );
+  return order ? <HostedPage order={order} onClose={closePage} /> : null;
 }

@@ -33,8 +33,13 @@ export default function PaymentResultPage({
       <Screen>
         <EmptyState
           icon="search"
-          title={t("notFound")}
-          action={{ label: t("common:back"), onPress: navigation.goBack }}
+          title={t("notFound.title")}
+          message={t("notFound.message")}
+          action={{
+            label: t("contactSupport"),
+            onPress: () => navigation.navigate("NewSupportThread", { topic: "order_status" }),
+          }}
+          secondaryAction={{ label: t("common:back"), onPress: navigation.goBack }}
         />
       </Screen>
     );

@@ -187,6 +187,18 @@ describe("without a map", () => {
     expect(await screen.findByRole("heading", { name: expectedTitle })).toBeOnTheScreen();
   });
 
+  it("subscribes to freed seats when sold out", async () => {
+    const app = await renderSeatMap({
+      prepare: ({ state }) => (state.performances[0].isSoldOut = true),
+    });
+
+    await app.user.press(await screen.findByRole("button", { name: "Notify me" }));
+
+    await waitFor(() =>
+      expect(app.server.getRequests("PUT /performances/:id/seat-alert")).toHaveLength(1),
+    );
+  });
+
   it("shows the offline state", async () => {
     await renderSeatMap({ offline: true });
 

@@ -50,9 +50,9 @@ export function useSeatSelection({
 
   const removeTakenSeats = useCallback(
     (takenSeats: HallSeat[]) => {
-      const names = takenSeats.map((seat) => t("seatShort", seat)).join("; ");
+      const seatNames = takenSeats.map((seat) => t("seatShort", seat));
       setSeats(seats.filter((seat) => !takenSeats.includes(seat)));
-      showToast(names ? `${t("seatTaken")}\n${names}` : t("seatTaken"), "error");
+      showToast([t("seatTaken"), ...seatNames].join("\n"), "error");
     },
     [seats, setSeats, showToast, t],
   );

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
+import { AccessibilityInfo, Dimensions } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { getVenueTimeInDays } from "@dev/apiServer/fixtures/dates";
 import { createTickets } from "@dev/apiServer/fixtures/tickets";
@@ -19,15 +19,27 @@ it("shows the QR code, seat, hall, age rating and status", async () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
-it("moves to the next ticket on a swipe", async () => {
-  await renderTicketDetail(createTickets());
-
+function swipeToSecondTicket() {
   fireEvent.scroll(screen.getByTestId("ticket-pager"), {
     nativeEvent: { contentOffset: { x: Dimensions.get("window").width } },
   });
+}
+
+it("moves to the next ticket on a swipe", async () => {
+  await renderTicketDetail(createTickets());
+
+  swipeToSecondTicket();
 
   expect(screen.getByText("K7M4-9213")).toBeOnTheScreen();
   expect(screen.queryByText("K7M4-9212")).toBeNull();
+});
+
+it("announces the ticket's position to screen readers", async () => {
+  await renderTicketDetail(createTickets());
+
+  swipeToSecondTicket();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Ticket 2 of 2");
 });
 
 it("opens on the requested ticket", async () => {

@@ -10,13 +10,14 @@ import Text from "@/components/Text";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { Order } from "@/lib/api/generated/types.gen";
 import { useLinkableOrders } from "@/lib/api/support";
+import { capitalize } from "@/lib/capitalize";
 import { formatVenueDate } from "@/lib/formatDate";
 import { formatKzt } from "@/lib/formatNumber";
 
 type Props = { orderId: string | null; onChange: (orderId: string | null) => void };
 
 export default function OrderField({ orderId, onChange }: Props): ReactElement {
-  const { t } = useTranslation("support");
+  const { t } = useTranslation(["support", "tickets"]);
   const language = useLanguage();
   const query = useLinkableOrders();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -25,9 +26,9 @@ export default function OrderField({ orderId, onChange }: Props): ReactElement {
   const fallbackLabel = orderId ? t("form.attachedOrder") : t("form.chooseOrder");
 
   function describeOrder({ number, status, totalKzt, performance }: Order): string {
-    const startTime = formatVenueDate(performance.startsAt, language);
+    const startTime = capitalize(formatVenueDate(performance.startsAt, language));
     const payment = `${t(`orderStatuses.${status}`)} · ${formatKzt(totalKzt)}`;
-    return [startTime, payment, t("orderNumber", { number })].join("\n");
+    return [startTime, payment, t("tickets:orderNumber", { number })].join("\n");
   }
 
   function openSheet(): void {

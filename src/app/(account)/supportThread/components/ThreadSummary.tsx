@@ -9,12 +9,13 @@ import { spacing } from "@/constants/layout";
 import { threadStatusTones } from "@/constants/support";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { SupportThread } from "@/lib/api/generated/types.gen";
+import { capitalize } from "@/lib/capitalize";
 import { formatVenueDate } from "@/lib/formatDate";
 
 type Props = { thread: SupportThread };
 
 export default function ThreadSummary({ thread }: Props): ReactElement {
-  const { t } = useTranslation("support");
+  const { t } = useTranslation(["support", "tickets"]);
   const language = useLanguage();
   const { topic, status, order } = thread;
 
@@ -32,10 +33,10 @@ export default function ThreadSummary({ thread }: Props): ReactElement {
           <View>
             <Text variant="showTitle">{order.showTitle}</Text>
             <Text variant="caption" color="textSecondary">
-              {`${formatVenueDate(order.startsAt, language)} · ${order.cityName}`}
+              {`${capitalize(formatVenueDate(order.startsAt, language))} · ${order.cityName}`}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {t("orderNumber", { number: order.number })}
+              {t("tickets:orderNumber", { number: order.number })}
             </Text>
           </View>
         </>

@@ -37,7 +37,9 @@ export default function ThreadRow({ thread, onPress }: Props): ReactElement {
         <Icon name={supportTopicIcons[topic]} color="link" />
       </View>
       <View style={styles.content}>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </Text>
         <Text color={hasUnreadReply ? "text" : "textSecondary"} numberOfLines={2}>
           {preview}
         </Text>

@@ -5,8 +5,7 @@ import Card from "@/components/Card";
 import IconRow from "@/components/IconRow";
 import LegalLinks from "@/components/LegalLinks";
 import Text from "@/components/Text";
-import { useLanguage } from "@/hooks/useLanguage";
-import { formatVenueDate } from "@/lib/formatDate";
+import RefundDeadlineRow from "../../components/RefundDeadlineRow";
 
 type Props = {
   /** Null once it has passed. */
@@ -15,19 +14,11 @@ type Props = {
 
 export default function PurchaseTerms({ refundDeadline }: Props): ReactElement {
   const { t } = useTranslation("checkout");
-  const language = useLanguage();
 
   return (
     <>
       <Card>
-        {refundDeadline && (
-          <IconRow
-            icon="rotate-ccw"
-            iconColor="success"
-            text={t("refund.until", { date: formatVenueDate(refundDeadline, language) })}
-            description={t("refund.untilHint")}
-          />
-        )}
+        {refundDeadline && <RefundDeadlineRow refundDeadline={refundDeadline} />}
         <IconRow
           icon="shield"
           iconColor="success"

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import EmptyState from "@/components/EmptyState";
+import Screen from "@/components/Screen";
 import StepIndicator from "@/components/StepIndicator";
 import Text from "@/components/Text";
 import { SCREEN_PADDING, spacing } from "@/constants/layout";
@@ -35,18 +36,20 @@ export default function HostedPage({ order, onClose }: Props): ReactElement {
 
   if (status === "failed") {
     return (
-      <EmptyState
-        icon={isOnline ? "cloud-off" : "wifi-off"}
-        title={isOnline ? t("page.failed") : t("common:offline")}
-        message={t("page.failedHint")}
-        action={{ label: t("common:retry"), onPress: () => setStatus("loading") }}
-        secondaryAction={{ label: t("page.checkPayment"), onPress: onClose }}
-      />
+      <Screen>
+        <EmptyState
+          icon={isOnline ? "cloud-off" : "wifi-off"}
+          title={isOnline ? t("page.failed") : t("common:offline")}
+          message={t("page.failedHint")}
+          action={{ label: t("common:retry"), onPress: () => setStatus("loading") }}
+          secondaryAction={{ label: t("page.checkPayment"), onPress: onClose }}
+        />
+      </Screen>
     );
   }
 
   return (
-    <>
+    <Screen isScrollable={false}>
       <View style={styles.steps}>
         <StepIndicator currentStep="payment" />
       </View>
@@ -54,7 +57,7 @@ export default function HostedPage({ order, onClose }: Props): ReactElement {
         <PaymentView
           url={order.paymentUrl}
           onNavigate={handleNavigation}
-          // Android reports a load after an error too.
+          // Android reports a load after an HTTP error too.
           onLoad={() => setStatus((current) => (current === "failed" ? current : "loaded"))}
           onError={() => setStatus("failed")}
         />
@@ -67,7 +70,7 @@ export default function HostedPage({ order, onClose }: Props): ReactElement {
           </View>
         )}
       </View>
-    </>
+    </Screen>
   );
 }
 

@@ -4,7 +4,7 @@ import Text from "@/components/Text";
 import type { Order } from "@/lib/api/generated/types.gen";
 
 export default function OrderNumber({ order }: { order: Order }): ReactElement {
-  const { t } = useTranslation("checkout");
+  const { t } = useTranslation("tickets");
   return (
     <Text variant="caption" color="textSecondary" align="center" selectable>
       {t("orderNumber", { number: order.number })}

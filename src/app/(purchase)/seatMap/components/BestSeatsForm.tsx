@@ -56,25 +56,29 @@ export default function BestSeatsForm({
 
   return (
     <>
-      <Text variant="bodyStrong">{t("best.count")}</Text>
-      <SegmentedControl
-        options={COUNT_OPTIONS}
-        value={String(request.count)}
-        onChange={(count) => updateRequest({ count: Number(count) })}
-      />
-      <Text variant="bodyStrong">{t("best.price")}</Text>
-      <View style={styles.chips}>
-        <Chip
-          size="compact"
-          label={t("best.anyPrice")}
-          isSelected={request.priceKzt === null}
-          onPress={() => updateRequest({ priceKzt: null })}
+      <View style={styles.field}>
+        <Text variant="bodyStrong">{t("best.count")}</Text>
+        <SegmentedControl
+          options={COUNT_OPTIONS}
+          value={String(request.count)}
+          onChange={(count) => updateRequest({ count: Number(count) })}
         />
-        <PriceChips
-          offer={offer}
-          value={request.priceKzt}
-          onChange={(priceKzt) => updateRequest({ priceKzt })}
-        />
+      </View>
+      <View>
+        <Text variant="bodyStrong">{t("best.price")}</Text>
+        <View style={styles.chips}>
+          <Chip
+            size="compact"
+            label={t("best.anyPrice")}
+            isSelected={request.priceKzt === null}
+            onPress={() => updateRequest({ priceKzt: null })}
+          />
+          <PriceChips
+            offer={offer}
+            value={request.priceKzt}
+            onChange={(priceKzt) => updateRequest({ priceKzt })}
+          />
+        </View>
       </View>
       {layout.seats.some((seat) => seat.isWheelchairSpace) && (
         <Card isPadded={false}>
@@ -105,5 +109,6 @@ export default function BestSeatsForm({
 }
 
 const styles = StyleSheet.create({
+  field: { gap: 6 },
   chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
 });

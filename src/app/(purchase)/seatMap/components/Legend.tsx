@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Text from "@/components/Text";
 import { radii, spacing } from "@/constants/layout";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { useSeatColors } from "../useSeatColors";
 
 export default function Legend(): ReactElement {
@@ -20,10 +21,14 @@ export default function Legend(): ReactElement {
     },
     { status: "sold", style: [styles.sold, { backgroundColor: seatColors.sold }] },
   ] as const;
+  // The price chips already show the colours of free seats.
+  const visibleSwatches = useIsNarrowScreen()
+    ? swatches.filter(({ status }) => status !== "free")
+    : swatches;
 
   return (
     <View aria-hidden style={styles.legend}>
-      {swatches.map(({ status, style }) => (
+      {visibleSwatches.map(({ status, style }) => (
         <View key={status} style={styles.item}>
           <View style={[...style]} />
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>

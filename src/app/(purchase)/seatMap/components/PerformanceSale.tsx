@@ -6,6 +6,9 @@ import HeaderTitle from "@/components/HeaderTitle";
 import type { IconName } from "@/components/Icon";
 import OfflineBanner from "@/components/OfflineBanner";
 import Screen from "@/components/Screen";
+import SeatAlertButton from "@/components/SeatAlertButton";
+import StickyAction from "@/components/StickyAction";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useNow } from "@/hooks/useNow";
 import { useShow } from "@/lib/api/catalog";
@@ -39,7 +42,8 @@ export default function PerformanceSale({ performance }: Props): ReactElement {
   const hasStarted = performance.status !== "cancelled" && now >= Date.parse(performance.startsAt);
   const salesState = hasStarted ? "closed" : getSalesState(performance, now);
   const title = useShow(performance.showId).data?.title;
-  const subtitle = `${capitalize(formatVenueDate(performance.startsAt, language))} · ${performance.hallName}`;
+  const startTime = capitalize(formatVenueDate(performance.startsAt, language));
+  const subtitle = useIsNarrowScreen() ? startTime : `${startTime} · ${performance.hallName}`;
   const hall = useHall(performance.hallId);
   const seatStates = useSeatStates(performance.id, isFocused && salesState === "onSale");
 
@@ -52,8 +56,13 @@ export default function PerformanceSale({ performance }: Props): ReactElement {
 
   if (salesState !== "onSale") {
     const date = formatVenueDate(performance.salesOpenAt, language);
+    const footer = salesState === "soldOut" && (
+      <StickyAction>
+        <SeatAlertButton performanceId={performance.id} />
+      </StickyAction>
+    );
     return (
-      <Screen>
+      <Screen footer={footer}>
         <EmptyState
           icon={stateIcons[salesState]}
           title={t(`sale.${salesState}.title`)}

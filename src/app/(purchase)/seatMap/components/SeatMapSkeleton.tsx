@@ -4,8 +4,11 @@ import Screen from "@/components/Screen";
 import Skeleton from "@/components/Skeleton";
 import StickyAction from "@/components/StickyAction";
 import { radii, SCREEN_PADDING, spacing } from "@/constants/layout";
+import { useShowsSteps } from "../useShowsSteps";
 
 export default function SeatMapSkeleton(): ReactElement {
+  const showsSteps = useShowsSteps();
+
   return (
     <Screen
       isScrollable={false}
@@ -17,7 +20,7 @@ export default function SeatMapSkeleton(): ReactElement {
         </StickyAction>
       }
     >
-      <Skeleton height={44} radius={radii.md} />
+      {showsSteps && <Skeleton height={44} radius={radii.md} />}
       <View style={styles.chips}>
         {[0, 1, 2].map((index) => (
           <Skeleton key={index} width="30%" height={38} radius={radii.pill} />

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { selectionAsync } from "expo-haptics";
 import { useLayoutEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Banner from "@/components/Banner";
 import BottomSheet from "@/components/BottomSheet";
 import Card from "@/components/Card";
@@ -21,6 +21,7 @@ import { createSeatOffer } from "@/lib/seats/seatOffer";
 import { useAppSelector } from "@/store/hooks";
 import { useHoldRequest } from "../useHoldRequest";
 import { useSeatSelection } from "../useSeatSelection";
+import { useShowsSteps } from "../useShowsSteps";
 import BestSeatsForm from "./BestSeatsForm";
 import HallMap from "./HallMap";
 import Legend from "./Legend";
@@ -29,8 +30,6 @@ import SeatList from "./SeatList";
 import SelectionBar from "./SelectionBar";
 
 const DEFAULT_SEAT_COUNT = 2;
-/** On a shorter screen, or with large text, the map needs the step indicator's space. */
-const MIN_HEIGHT_FOR_STEPS = 660;
 
 type Props = { performance: Performance; hall: Hall; seatStates: SeatState[]; banner: ReactNode };
 
@@ -40,7 +39,7 @@ export default function SeatPicker({ performance, hall, seatStates, banner }: Pr
   const { colors } = useTheme();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { height, fontScale } = useWindowDimensions();
+  const showsSteps = useShowsSteps();
   const [isListShown, setIsListShown] = useState(false);
   const [isFinderOpen, setIsFinderOpen] = useState(false);
   const [priceFilter, setPriceFilter] = useState<number | null>(null);
@@ -98,7 +97,7 @@ export default function SeatPicker({ performance, hall, seatStates, banner }: Pr
       contentStyle={styles.content}
       footer={<SelectionBar selection={selection} offer={offer} holdRequest={holdRequest} />}
     >
-      {height / fontScale >= MIN_HEIGHT_FOR_STEPS && <StepIndicator currentStep="seats" />}
+      {showsSteps && <StepIndicator currentStep="seats" />}
       {banner}
       {orderBeingChecked && (
         <Banner

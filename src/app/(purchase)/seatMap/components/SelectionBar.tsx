@@ -7,6 +7,7 @@ import Chip from "@/components/Chip";
 import StickyAction from "@/components/StickyAction";
 import Text from "@/components/Text";
 import { MIN_TOUCH_SIZE, spacing } from "@/constants/layout";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { formatCountdown } from "@/lib/formatDate";
 import { formatKzt } from "@/lib/formatNumber";
@@ -19,6 +20,7 @@ type Props = { selection: SeatSelection; offer: SeatOffer; holdRequest: HoldRequ
 export default function SelectionBar({ selection, offer, holdRequest }: Props): ReactElement {
   const { t } = useTranslation("seatMap");
   const isOnline = useIsOnline();
+  const isNarrowScreen = useIsNarrowScreen();
   const chipsRef = useRef<ScrollView>(null);
   const { seats, toggleSeat } = selection;
   const { errorMessage, waitSeconds } = holdRequest;
@@ -44,6 +46,7 @@ export default function SelectionBar({ selection, offer, holdRequest }: Props): 
               ref={chipsRef}
               horizontal
               showsHorizontalScrollIndicator={false}
+              style={styles.chipScroller}
               contentContainerStyle={styles.chips}
               onContentSizeChange={() => chipsRef.current?.scrollToEnd()}
             >
@@ -58,9 +61,11 @@ export default function SelectionBar({ selection, offer, holdRequest }: Props): 
                 />
               ))}
             </ScrollView>
-            <Text variant="caption" color="textSecondary" style={styles.count}>
-              {t("selectedCount", { selected: seats.length, max: MAX_SEATS_PER_ORDER })}
-            </Text>
+            {!isNarrowScreen && (
+              <Text variant="caption" color="textSecondary" style={styles.count}>
+                {t("selectedCount", { selected: seats.length, max: MAX_SEATS_PER_ORDER })}
+              </Text>
+            )}
           </>
         )}
       </View>
@@ -84,6 +89,8 @@ const styles = StyleSheet.create({
     marginTop: -spacing.xs,
   },
   hint: { flex: 1, textAlign: "center" },
-  chips: { gap: spacing.sm },
+  // The chips scroll under the screen's edge, not under the bar's padding.
+  chipScroller: { marginLeft: -spacing.lg },
+  chips: { gap: spacing.sm, paddingLeft: spacing.lg },
   count: { flexShrink: 0 },
 });

@@ -16,7 +16,7 @@ import RefundConfirmation from "./RefundConfirmation";
 type Props = { order: TicketOrder; canAddToCalendar: boolean };
 
 export default function OrderActions({ order, canAddToCalendar }: Props): ReactElement {
-  const { t } = useTranslation("tickets");
+  const { t } = useTranslation(["tickets", "seatMap"]);
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const showToast = useToast();
@@ -29,7 +29,7 @@ export default function OrderActions({ order, canAddToCalendar }: Props): ReactE
 
   function addToCalendar(): void {
     const seatLines = order.tickets.map(({ section, row, label }) =>
-      t("seatLine", { section, row, label }),
+      t("seatMap:seat", { section, row, label }),
     );
     calendar
       .openEventForm({

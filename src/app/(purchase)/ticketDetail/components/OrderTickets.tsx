@@ -3,6 +3,7 @@ import { useLayoutEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import Banner from "@/components/Banner";
 import IconButton from "@/components/IconButton";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useNow } from "@/hooks/useNow";
 import { getTicketState, isTicketAdmissible, type TicketOrder } from "@/lib/ticketOrders";
 import { useScanMode } from "../useScanMode";
@@ -39,6 +40,8 @@ export default function OrderTickets({ order, initialTicketId }: Props): ReactEl
       ? t("position", { position: index + 1, total: tickets.length })
       : t("common:screens.TicketDetail");
 
+  useAnnouncement(tickets.length > 1 ? title : undefined);
+
   useLayoutEffect(() => {
     navigation.setOptions({
       title,
@@ -57,14 +60,14 @@ export default function OrderTickets({ order, initialTicketId }: Props): ReactEl
 
   return (
     <>
-      {state === "rescheduled" && (
-        <Banner tone="warning" icon="clock" message={t("rescheduledNotice")} />
-      )}
       <TicketPager index={index} onIndexChange={setIndex}>
         {tickets.map((item) => (
           <TicketCard key={item.id} ticket={item} state={getTicketState(item, now)} />
         ))}
       </TicketPager>
+      {state === "rescheduled" && (
+        <Banner tone="warning" icon="clock" message={t("rescheduledNotice")} />
+      )}
       <OrderFacts order={order} />
       <OrderActions order={order} canAddToCalendar={isUsable} />
       {isUsable && <TicketActions ticket={ticket} pdf={{ exportPdf, isBusy }} />}

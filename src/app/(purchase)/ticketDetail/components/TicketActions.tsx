@@ -16,14 +16,14 @@ type Props = { ticket: Ticket; pdf: TicketPdf };
 
 /** The actions that apply to one seat, as opposed to the whole order. */
 export default function TicketActions({ ticket, pdf }: Props): ReactElement {
-  const { t } = useTranslation(["tickets", "common"]);
+  const { t } = useTranslation(["tickets", "seatMap", "common"]);
   const isOnline = useIsOnline();
   const showToast = useToast();
   const requireSignIn = useRequireSignIn();
   const replacement = useReplaceTicketCodes();
   const [isConfirming, setIsConfirming] = useState(false);
   const { section, row, label } = ticket;
-  const seatLine = t("seatLine", { section, row, label });
+  const seatLine = t("seatMap:seat", { section, row, label });
 
   function closeConfirmation(): void {
     replacement.reset();

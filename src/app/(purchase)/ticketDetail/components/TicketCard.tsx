@@ -56,10 +56,9 @@ export default function TicketCard({ ticket, state }: Props): ReactElement {
               </Text>
             </View>
           ))}
-          {isAdmissible && <TicketStateBadge state={state} />}
         </View>
       </View>
-      <Perforation />
+      <Perforation>{isAdmissible && <TicketStateBadge state={state} />}</Perforation>
       {isAdmissible ? (
         <TicketQrCode ticket={ticket} />
       ) : (
@@ -71,7 +70,7 @@ export default function TicketCard({ ticket, state }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  details: { gap: spacing.md, padding: CARD_PADDING, paddingBottom: spacing.xs },
+  details: { gap: spacing.md, padding: CARD_PADDING, paddingBottom: spacing.sm },
   show: { flexDirection: "row", gap: spacing.md },
   titles: { flex: 1 },
   seat: {

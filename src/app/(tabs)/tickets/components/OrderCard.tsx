@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Card from "@/components/Card";
 import Divider from "@/components/Divider";
-import Icon from "@/components/Icon";
 import PerformanceTime from "@/components/PerformanceTime";
 import Poster from "@/components/Poster";
 import Text from "@/components/Text";
@@ -41,7 +40,6 @@ export default function OrderCard({
               {`${performance.venueName}, ${performance.cityName}`}
             </Text>
           </View>
-          <Icon name="chevron-right" color="textSecondary" />
         </View>
         <Divider />
         <View style={styles.footer}>
@@ -54,8 +52,8 @@ export default function OrderCard({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  details: { flex: 1, gap: 2 },
+  row: { flexDirection: "row", gap: spacing.md },
+  details: { flex: 1, justifyContent: "center", gap: 2 },
   faded: { opacity: 0.55 },
   footer: {
     flexDirection: "row",
