@@ -23,11 +23,20 @@ describeAppVariants(() => {
     await expect(page.getByRole("alert")).toBeVisible();
     await capture("discussion-link");
 
+    await input.fill("Керемет!");
+    await sendButton.tap();
+    await expect(page.getByText(/\b0:\d\d/)).toBeVisible();
+    await capture("discussion-cooldown");
+
     await input.fill("Керемет! ".repeat(60));
     await capture("discussion-too-long");
 
     await page.getByRole("button", { name: t("discussion:deletion.open") }).tap();
     await capture("discussion-delete");
+
+    // The variants share a server, so each one removes its post.
+    await page.getByRole("button", { name: t("discussion:deletion.confirm"), exact: true }).tap();
+    await expect(page.getByText(t("discussion:deletion.done"))).toBeVisible();
   });
 
   test("blocking", async ({ page, t, signInViewer, openApp, openScreen, capture }) => {

@@ -28,6 +28,15 @@ describeAppVariants(() => {
     await expect(page.getByText(t("common:draft.discardTitle"))).toBeVisible();
     await capture("support-discard");
   });
+
+  test("first request", async ({ page, t, signInViewer, openApp, openScreen, capture }) => {
+    await openApp({ city: "almaty", viewer: await signInViewer() });
+    await openScreen("NewSupportThread", { topic: "partnership" });
+    await page.getByRole("textbox", { name: t("support:form.message") }).fill("Сәлеметсіз бе!");
+    await page.getByRole("button", { name: t("common:draft.send") }).tap();
+    await expect(page.getByText(t("support:thread.open"))).toBeVisible();
+    await capture("support-thread-open");
+  });
 });
 
 describeAdminVariants(() => {

@@ -49,6 +49,10 @@ describeAppVariants(() => {
     await page.getByText(t("tickets:states.invitation")).tap();
     await page.getByRole("img", { name: t("tickets:qrCode") }).waitFor();
     await capture("ticket-invitation");
+
+    await page.getByRole("button", { name: t("tickets:replace.action") }).tap();
+    await expect(page.getByText(t("tickets:replace.confirmTitle"))).toBeVisible();
+    await capture("ticket-replace-confirmation");
   });
 
   test("refund", async ({ page, t, signInViewer, buyTickets, openApp, openScreen, capture }) => {

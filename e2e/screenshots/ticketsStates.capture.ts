@@ -10,6 +10,9 @@ describeAppVariants(() => {
     await openScreen("Tabs", { screen: "Tickets" });
     await expect(page.getByText(t("tickets:signedOut.title"))).toBeVisible();
     await capture("tickets-signed-out");
+
+    await openScreen("TicketDetail", unknownOrder);
+    await capture("ticket-signed-out");
   });
 
   test("loading", async ({ page, testViewer, openApp, openScreen, capture }) => {
@@ -29,10 +32,37 @@ describeAppVariants(() => {
     await expect(page.getByText(t("errors.other.title"))).toBeVisible();
     await capture("tickets-error");
 
-    await restoreResponses();
     await openScreen("TicketDetail", unknownOrder);
+    const retryButton = page.getByRole("button", { name: t("retry") });
+    await expect(page.getByRole("progressbar")).toHaveCount(0);
+    await capture("ticket-error");
+
+    await restoreResponses();
+    await retryButton.last().tap();
     await expect(page.getByText(t("tickets:notFound.title"))).toBeVisible();
     await capture("ticket-not-found");
+  });
+
+  test("expired session", async ({
+    page,
+    t,
+    api,
+    signInViewer,
+    buyTickets,
+    openApp,
+    openScreen,
+    capture,
+  }) => {
+    const viewer = await signInViewer();
+    await buyTickets({ viewer, seatCount: 1 });
+    await openApp({ city: "almaty", viewer });
+    await openScreen("Tabs", { screen: "Tickets" });
+    await expect(page.getByText(t("tickets:sections.upcoming"))).toBeVisible();
+    await api.post("/auth/sign-out", { token: viewer.token });
+    await page.reload();
+    await openScreen("Tabs", { screen: "Tickets" });
+    await expect(page.getByText(t("tickets:sessionExpired"))).toBeVisible();
+    await capture("tickets-session-expired");
   });
 
   test("long text", async ({ page, t, testViewer, openApp, openScreen, setOffline, capture }) => {

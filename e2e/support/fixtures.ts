@@ -10,11 +10,13 @@ import { test as baseTest } from "./serverFixtures";
 
 const BUILD_TIMEOUT_MS = 600_000;
 
+export type Translate = TFunction<["common", ...(keyof typeof en)[]]>;
+
 type WorkerFixtures = { appUrl: string; adminUrl: string };
 
 type TestFixtures = {
   /** The app's own translations, in the test's language: `t("signIn:sendCode")`. */
-  t: TFunction<["common", ...(keyof typeof en)[]]>;
+  t: Translate;
   openApp(options?: OpenAppOptions): Promise<void>;
   openScreen<Name extends keyof StackParamList>(
     name: Name,
