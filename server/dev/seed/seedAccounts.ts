@@ -1,4 +1,4 @@
-import { subDays } from "date-fns";
+import { subDays, subYears } from "date-fns";
 import { insertInBatches } from "../../src/db/insertInBatches.ts";
 import { notificationTopics, type ProfileRow, profiles } from "../../src/db/schema/profiles.ts";
 import { staffMembers } from "../../src/db/schema/staff.ts";
@@ -36,7 +36,7 @@ export async function seedAccounts({ db, now, random }: SeedContext): Promise<Se
       locale: "en",
       showNameInPosts: true,
       notifyTopics,
-      createdAt,
+      createdAt: subYears(createdAt, 1),
     },
     ...viewers,
   ]);

@@ -7,6 +7,8 @@ import type { SeedContext } from "./seedContext.ts";
 
 const currentFinalists: ShowId[] = ["kyz-zhibek", "the-seagull", "the-cherry-orchard", "hamlet"];
 
+export const pastWinnerShowId: ShowId = "abai";
+
 /** Final scores of the past season's finalists. */
 const pastScores: Partial<Record<ShowId, Partial<Record<CityId, number>>>> = {
   abai: { almaty: 412, astana: 296, oskemen: 131 },
@@ -25,7 +27,7 @@ export async function seedAwards({ db, now }: SeedContext): Promise<void> {
       endsAt: pastEndsAt,
       state: "closed",
       finalistShowIds: Object.keys(pastScores),
-      winnerShowId: "abai",
+      winnerShowId: pastWinnerShowId,
       finalTotals: buildPastTotals(pastEndsAt),
       closedAt: pastEndsAt,
     },

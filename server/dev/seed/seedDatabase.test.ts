@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { closeDatabase, createDatabase } from "../../src/db/client.ts";
 import { migrateDatabase } from "../../src/db/migrate.ts";
+import { listViewerAwards } from "../../src/modules/awards/viewerAwards.ts";
 import {
   createDatabaseIfMissing,
   createTemporaryDatabaseUrl,
@@ -201,6 +202,12 @@ describe("test viewer", () => {
         sql`select cast(sum(points) as signed) from points_entries where user_id = ${testViewer.userId}`,
       ),
     ).toEqual([6 * 5 + 10 * 20 + 30 + 10]);
+  });
+
+  it("has an award from the past season", async () => {
+    expect(await listViewerAwards(db, testViewer.userId, "en")).toMatchObject([
+      { seasonId: "past-season", showId: "abai" },
+    ]);
   });
 
   it("has both prompts for the attended show", async () => {

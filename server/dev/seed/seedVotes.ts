@@ -1,4 +1,4 @@
-import { subDays } from "date-fns";
+import { min, subDays, subYears } from "date-fns";
 import { insertInBatches } from "../../src/db/insertInBatches.ts";
 import { votes, voteTotals } from "../../src/db/schema/votes.ts";
 import { type VoteRow, WEIGHT_BY_LEVEL } from "../../src/modules/votes/writeVote.ts";
@@ -6,6 +6,7 @@ import { testViewer } from "../testLogins.ts";
 import type { ShowId } from "./data/shows.ts";
 import type { Purchase } from "./planPurchases.ts";
 import type { SeededViewer } from "./seedAccounts.ts";
+import { pastWinnerShowId } from "./seedAwards.ts";
 import type { SeedContext } from "./seedContext.ts";
 
 export type SeededVote = VoteRow & { createdAt: Date };
@@ -28,11 +29,22 @@ export async function seedVotes(
   viewers: SeededViewer[],
   purchases: Purchase[],
 ): Promise<SeededVote[]> {
-  const candidates = [...buildWantVotes(context, viewers), ...purchases.map(buildPurchaseVote)];
+  const candidates = [
+    buildPastSeasonVote(context),
+    ...buildWantVotes(context, viewers),
+    ...purchases.map(buildPurchaseVote),
+  ];
   const rows = mergeVotes(candidates);
   await insertInBatches(context.db, votes, rows);
   await insertInBatches(context.db, voteTotals, sumVotes(rows));
   return rows;
+}
+
+/** The test viewer's vote for the past season's winner, which gives an award. */
+function buildPastSeasonVote({ now }: SeedContext): SeededVote {
+  const createdAt = subYears(now, 1);
+  const vote = { userId: testViewer.userId, showId: pastWinnerShowId, cityId: "almaty" };
+  return { ...vote, level: "want", createdAt, updatedAt: createdAt };
 }
 
 function buildWantVotes({ now, random }: SeedContext, viewers: SeededViewer[]): SeededVote[] {
@@ -66,12 +78,18 @@ function buildPurchaseVote({
   return { ...vote, level: "with_ticket", updatedAt: paidAt };
 }
 
-/** Keeps one vote per viewer and show: the one with the highest level. */
+/** Keeps one vote per viewer and show: the highest level, with the earliest `createdAt`. */
 function mergeVotes(candidates: SeededVote[]): SeededVote[] {
   const ascending = candidates.toSorted(
     (first, second) => WEIGHT_BY_LEVEL[first.level] - WEIGHT_BY_LEVEL[second.level],
   );
-  return [...new Map(ascending.map((vote) => [`${vote.userId}/${vote.showId}`, vote])).values()];
+  const votesByKey = new Map<string, SeededVote>();
+  for (const vote of ascending) {
+    const key = `${vote.userId}/${vote.showId}`;
+    const lowerVote = votesByKey.get(key) ?? vote;
+    votesByKey.set(key, { ...vote, createdAt: min([lowerVote.createdAt, vote.createdAt]) });
+  }
+  return [...votesByKey.values()];
 }
 
 function sumVotes(rows: SeededVote[]): (typeof voteTotals.$inferSelect)[] {

@@ -65,7 +65,7 @@ export const notificationData: NotificationData[] = [
     },
     body: {
       kk: "Көрермен жүлдесіне төрт қойылым таласады.",
-      ru: "За Приз зрителей борются четыре спектакля.",
+      ru: "За Премию зрителей борются четыре спектакля.",
       en: "Four shows are competing for the Audience Award.",
     },
     target: { screen: "award" },
