@@ -19,6 +19,9 @@ describeAppVariants(() => {
 
     await page.getByRole("button", { name: new RegExp(`^${t("settings:name.label")},`) }).tap();
     await capture("settings-name");
+    await page.getByRole("textbox").fill("Aigerim ".repeat(6));
+    await expect(page.getByRole("alert")).toBeVisible();
+    await capture("settings-name-too-long");
     await closeSheet();
 
     await page.getByRole("button", { name: new RegExp(`^${t("settings:language.label")},`) }).tap();
@@ -45,6 +48,9 @@ describeAppVariants(() => {
     await capture("delete-account");
 
     await page.getByRole("switch").tap();
+    await page.getByRole("switch").evaluate((element) => element.scrollIntoView());
+    await capture("delete-account-refund");
+
     await page.getByRole("button", { name: t("settings:deletion.action") }).tap();
     await capture("delete-account-confirm");
   });
@@ -79,10 +85,18 @@ describeAppVariants(() => {
     await openScreen("SupportThreads");
     await expect(page.getByText(t("support:emptyTitle"))).toBeVisible();
     await capture("support-threads-empty");
+
+    await openScreen("DeleteAccount");
+    await expect(page.getByText(t("settings:deletion.title"))).toBeVisible();
+    await capture("delete-account-no-tickets");
   });
 
   test("an expired session", async ({ page, t, signInViewer, openApp, openScreen, capture }) => {
     await openApp({ city: "almaty", viewer: { ...(await signInViewer()), token: "expired" } });
+    await page.getByRole("tab", { name: t("screens.Cabinet") }).tap();
+    await expect(page.getByText(t("cabinet:guest.expiredTitle"))).toBeVisible();
+    await capture("cabinet-expired");
+
     await openScreen("Settings");
     await expect(page.getByText(t("settings:account.expired"))).toBeVisible();
     await capture("settings-expired");

@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import type { Award } from "@/lib/api/generated/types.gen";
+import type { Award, Show } from "@/lib/api/generated/types.gen";
 import { describeAdminVariants, describeAppVariants, test } from "../support/scenarios";
 
 describeAppVariants(() => {
@@ -10,18 +10,25 @@ describeAppVariants(() => {
     await capture("award");
 
     await page.getByRole("tab", { name: t("award:rankings.cities") }).tap();
-    await page.getByText(t("award:weights.note")).scrollIntoViewIfNeeded();
+    await page
+      .getByRole("tab", { name: t("award:rankings.cities") })
+      .evaluate((element) => element.scrollIntoView());
     await capture("award-cities");
+
+    await page.getByText(t("award:weights.note")).scrollIntoViewIfNeeded();
+    await capture("award-end");
   });
 
   // These states replace the response, so that the variants can share one server.
-  const closed = { state: "closed", winnerShowId: "kyz-zhibek", winnerTitle: "Қыз Жібек" };
+  const closed = { state: "closed", winnerShowId: "kyz-zhibek" };
   const open = { state: "open", finalistShowIds: [] };
   for (const [name, changes] of Object.entries({ closed, open, "no-season": null })) {
     test(`award, ${name}`, async ({ page, t, api, openApp, server, capture }) => {
       const { season } = await api.get<Award>("/award");
+      const show = await api.get<Show>(`/shows/${closed.winnerShowId}`);
+      const winnerTitle = changes === closed ? show.title : null;
       await page.route(`${server.apiUrl}/award`, (route) =>
-        route.fulfill({ json: { season: changes && { ...season, ...changes } } }),
+        route.fulfill({ json: { season: changes && { ...season, ...changes, winnerTitle } } }),
       );
       await openApp({ city: "almaty" });
       await page.getByRole("tab", { name: t("screens.Award") }).tap();

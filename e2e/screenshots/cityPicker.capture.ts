@@ -13,7 +13,7 @@ describeAppVariants(() => {
     await capture("city-picker-no-matches");
   });
 
-  test("without cities", async ({ page, t, openApp, capture }) => {
+  test("without cities", async ({ page, t, openApp, setOffline, capture }) => {
     await holdResponses(page, /^\/cities/);
     await openApp();
     await expect(page.getByRole("progressbar")).toBeVisible();
@@ -23,6 +23,11 @@ describeAppVariants(() => {
     await openApp();
     await expect(page.getByText(t("errors.other.title"))).toBeVisible();
     await capture("city-picker-error");
+
+    await setOffline(true);
+    await expect(page.getByText(t("errors.offline.hint"))).toBeVisible();
+    await capture("city-picker-offline");
+    await setOffline(false);
 
     await editResponses(page, /^\/cities/, (name, value) => (name === "items" ? [] : value));
     await openApp();

@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import type { Performance } from "@/lib/api/generated/types.gen";
 import { describeAppVariants, test } from "../support/scenarios";
 
 describeAppVariants(() => {
@@ -9,6 +10,8 @@ describeAppVariants(() => {
 
     await setOffline(true);
     await expect(page.getByText(t("offline"))).toBeVisible();
+    await capture("playbill-offline");
+
     await page.getByRole("button", { name: t("playbill:search") }).tap();
     await page.getByRole("textbox").fill("Macbeth");
     await expect(page.getByText(t("playbill:noResults.title"))).toBeVisible();
@@ -40,6 +43,19 @@ describeAppVariants(() => {
       .getByText(t("show:soldOut"))
       .evaluate((element) => element.scrollIntoView({ block: "center" }));
     await capture("show-sold-out");
+  });
+
+  test("changed performances", async ({ page, t, api, openApp, capture }) => {
+    const performances = await api.list<Performance>("/performances");
+    for (const [status, text] of [
+      ["rescheduled", t("show:movedFrom", { date: "" })],
+      ["cancelled", t("show:cancelled")],
+    ] as const) {
+      const showId = performances.find((performance) => performance.status === status)?.showId;
+      await openApp({ city: "almaty", path: `/playbill/${showId}` });
+      await page.getByText(text).evaluate((element) => element.scrollIntoView({ block: "center" }));
+      await capture(`show-${status}`);
+    }
   });
 
   test("unavailable show", async ({ page, t, openApp, capture }) => {

@@ -22,9 +22,27 @@ describeAppVariants(() => {
     await capture("playbill-error");
 
     await openScreen("Show", showParams);
+    await expect(page.getByRole("progressbar")).toHaveCount(0);
+    await capture("show-error");
+
     await setOffline(true);
     await expect(page.getByText(t("errors.offline.hint")).last()).toBeVisible();
     await capture("show-offline-not-cached");
+  });
+
+  test("failed refresh", async ({ page, t, openApp, setOffline, capture }) => {
+    await page.clock.install();
+    await openApp({ city: "all" });
+    await expect(page.getByRole("button", { name: t("playbill:allDates") })).toBeVisible();
+    await capture("playbill-all-cities");
+
+    // Reconnecting refetches the stale playbill.
+    await setOffline(true);
+    await failResponses(page, /^\/shows/);
+    await page.clock.fastForward("10:00");
+    await setOffline(false);
+    await expect(page.getByText(t("refreshFailed"))).toBeVisible();
+    await capture("playbill-refresh-failed");
   });
 
   test("long text", async ({ page, t, openApp, openScreen, setOffline, capture }) => {
@@ -50,5 +68,9 @@ describeAppVariants(() => {
     await openApp({ city: "all", path: "/playbill/kyz-zhibek" });
     await page.getByText(t("show:noDates.message")).scrollIntoViewIfNeeded();
     await capture("show-no-dates");
+
+    await page.getByRole("button", { name: t("back") }).tap();
+    await expect(page.getByText(t("playbill:empty.festivalTitle"))).toBeVisible();
+    await capture("playbill-no-dates");
   });
 });
