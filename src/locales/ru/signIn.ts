@@ -12,7 +12,7 @@ export default {
   codeLabel: "Код из 6 цифр",
   codeIncomplete: "Введите все 6 цифр.",
   verify: "Подтвердить",
-  resendCountdown: "Новый код можно получить через {{time}}",
+  resendCountdown: "Новый код — через {{time}}",
   resend: "Отправить новый код",
   codeResent: "Мы отправили новый код",
   changeEmail: "Указать другую почту",
