@@ -6,6 +6,8 @@ import onestMedium from "@/assets/fonts/Onest-Medium.ttf";
 import onestRegular from "@/assets/fonts/Onest-Regular.ttf";
 import onestSemiBold from "@/assets/fonts/Onest-SemiBold.ttf";
 
+export const MAX_FONT_SCALE = 2;
+
 /** One family per weight: Android ignores custom fonts when `fontWeight` is set. */
 export const fonts = {
   regular: "Onest-Regular",
@@ -31,6 +33,7 @@ export const textVariants = {
   section: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
   showTitleLarge: { fontFamily: fonts.serif, fontSize: 26, lineHeight: 33 },
   showTitle: { fontFamily: fonts.serif, fontSize: 20, lineHeight: 26 },
+  showTitleSmall: { fontFamily: fonts.serif, fontSize: 17, lineHeight: 22 },
   price: { fontFamily: fonts.extraBold, fontSize: 20, lineHeight: 26 },
   button: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
   label: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 22 },

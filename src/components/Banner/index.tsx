@@ -7,7 +7,11 @@ import { toneColors } from "@/constants/colors";
 import { MIN_TOUCH_SIZE, radii, spacing } from "@/constants/layout";
 import { fonts } from "@/constants/typography";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useTheme } from "@/hooks/useTheme";
+
+/** A hex alpha suffix. The border separates a warning from the amber gradient behind it. */
+const BORDER_ALPHA = "2E";
 
 type BannerTone = "info" | "warning" | "success" | "error";
 
@@ -35,13 +39,25 @@ export default function Banner({
   action,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const { isLargeText } = useFontScale();
   const { foreground, background } = toneColors[tone];
+  const isStacked = isLargeText && action !== undefined;
   useAnnouncement(tone === "error" ? message : undefined);
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} size={16} color={foreground} />
-      <Text color={foreground} role={tone === "error" ? "alert" : undefined} style={styles.message}>
+    <View
+      style={[
+        styles.banner,
+        isStacked && styles.stacked,
+        { backgroundColor: colors[background], borderColor: colors[foreground] + BORDER_ALPHA },
+      ]}
+    >
+      {!isLargeText && <Icon name={icon} size={16} color={foreground} />}
+      <Text
+        color={foreground}
+        role={tone === "error" ? "alert" : undefined}
+        style={[styles.message, !isStacked && styles.inlineMessage]}
+      >
         {message}
       </Text>
       {value ? (
@@ -50,8 +66,16 @@ export default function Banner({
         </Text>
       ) : null}
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="bodyStrong" color={foreground} align="right" style={styles.actionLabel}>
+        <Touchable
+          onPress={() => action.onPress()}
+          style={[styles.action, !isStacked && styles.inlineAction]}
+        >
+          <Text
+            variant="bodyStrong"
+            color={foreground}
+            align={isStacked ? "left" : "right"}
+            style={styles.actionLabel}
+          >
             {action.label}
           </Text>
         </Touchable>
@@ -65,16 +89,19 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    paddingHorizontal: 14,
+    paddingHorizontal: 13,
+    borderWidth: 1,
     borderRadius: radii.md,
   },
-  message: { flex: 1, paddingVertical: 10, fontFamily: fonts.medium, fontSize: 14, lineHeight: 20 },
+  stacked: { flexDirection: "column", alignItems: "stretch", gap: 0, paddingBottom: spacing.sm },
+  inlineMessage: { flex: 1 },
+  message: { paddingVertical: 9, fontFamily: fonts.medium, fontSize: 14, lineHeight: 20 },
   value: { fontVariant: ["tabular-nums"] },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: "40%",
     justifyContent: "center",
   },
+  inlineAction: { maxWidth: "40%" },
   actionLabel: { textDecorationLine: "underline" },
 });

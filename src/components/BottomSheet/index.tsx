@@ -34,7 +34,7 @@ export default function BottomSheet({ isVisible, title, onClose, children }: Pro
           style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
-            <Text variant="heading" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+            <Text variant="heading" role="heading" maxFontSizeMultiplier={1.6} style={styles.title}>
               {title}
             </Text>
             <IconButton
@@ -58,11 +58,11 @@ const styles = StyleSheet.create({
   sheet: { maxHeight: "88%", borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl },
   header: {
     flexDirection: "row",
-    alignItems: "center",
+    alignItems: "flex-start",
     paddingTop: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 9 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
 });

@@ -5,6 +5,7 @@ import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import type { ColorName } from "@/constants/colors";
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, radii, spacing } from "@/constants/layout";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useTheme } from "@/hooks/useTheme";
 
 type Variant = "primary" | "secondary" | "link" | "danger";
@@ -43,6 +44,7 @@ export default function Button({
   style,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const { isLargeText } = useFontScale();
   const { content, fill, outline } = variantColors[variant];
   const isCompact = size === "compact" || variant === "link";
 
@@ -62,7 +64,7 @@ export default function Button({
       ]}
     >
       {isBusy && <ActivityIndicator size="small" color={colors[content]} aria-hidden />}
-      {!isBusy && icon && <Icon name={icon} size={18} color={content} />}
+      {!isBusy && !isLargeText && icon && <Icon name={icon} size={18} color={content} />}
       <Text
         variant={isCompact ? "bodyStrong" : "button"}
         color={content}

@@ -6,7 +6,10 @@ import PullToRefresh from "@/components/PullToRefresh";
 import Screen from "@/components/Screen";
 import { SCREEN_PADDING, spacing } from "@/constants/layout";
 
-type Props<Item> = Pick<FlashListProps<Item>, "data" | "renderItem" | "keyExtractor"> & {
+type Props<Item> = Pick<
+  FlashListProps<Item>,
+  "data" | "renderItem" | "keyExtractor" | "onEndReached" | "ListFooterComponent"
+> & {
   header: ReactElement;
   onRefresh: () => Promise<unknown>;
 };
@@ -22,9 +25,15 @@ export default function CardList<Item>({
     <Screen isScrollable={false} contentStyle={styles.screen}>
       <FlashList
         {...listProps}
-        ListHeaderComponent={<View style={styles.header}>{header}</View>}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {header}
+            {/* Adds the gap below the header only if the header renders something. */}
+            <View />
+          </View>
+        }
         ItemSeparatorComponent={Separator}
-        // The default would scroll the list when a refetch reorders its rows.
+        // The default would scroll the list when a refetch adds or reorders rows.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<PullToRefresh onRefresh={onRefresh} />}
         contentContainerStyle={{
@@ -42,6 +51,6 @@ function Separator(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { paddingBottom: 0 },
-  header: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.sm },
   separator: { height: spacing.sm },
 });

@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 6,
     paddingHorizontal: 14,
+    paddingVertical: 4,
     borderWidth: 1,
     borderRadius: radii.pill,
   },

@@ -2,13 +2,12 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, TextInput, View } from "react-native";
 import DraftGuard from "@/components/DraftGuard";
-import FieldError from "@/components/FieldError";
+import FieldFooter from "@/components/FieldFooter";
 import Icon from "@/components/Icon";
 import StickyAction from "@/components/StickyAction";
-import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { MIN_TOUCH_SIZE, radii, spacing } from "@/constants/layout";
-import { fonts } from "@/constants/typography";
+import { fonts, MAX_FONT_SCALE } from "@/constants/typography";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useTheme } from "@/hooks/useTheme";
 import { getMessageLength } from "@/lib/messageLength";
@@ -57,7 +56,7 @@ export default function Composer({
         <TextInput
           aria-label={label}
           multiline
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholder={placeholder}
           placeholderTextColor={colors.textSecondary}
           value={text}
@@ -85,18 +84,11 @@ export default function Composer({
         </Touchable>
       </View>
       {Boolean(errorMessage || hintMessage || text) && (
-        <View style={styles.status}>
-          {errorMessage ? (
-            <FieldError message={errorMessage} />
-          ) : (
-            <Text variant="caption" color="textSecondary" style={styles.hint}>
-              {hintMessage}
-            </Text>
-          )}
-          <Text variant="caption" color={isTooLong ? "danger" : "textSecondary"}>
-            {`${length}/${maxLength}`}
-          </Text>
-        </View>
+        <FieldFooter
+          hint={hintMessage}
+          error={errorMessage}
+          counter={{ count: length, limit: maxLength }}
+        />
       )}
       <DraftGuard hasDraft={length > 0} />
     </StickyAction>
@@ -126,6 +118,4 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  status: { flexDirection: "row", justifyContent: "space-between", gap: spacing.md },
-  hint: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Icon from "@/components/Icon";
+import LineIcon from "@/components/LineIcon";
 import Text from "@/components/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
@@ -10,9 +10,7 @@ export default function FieldError({ message }: Props): ReactElement {
   useAnnouncement(message);
   return (
     <View accessible role="alert" style={styles.row}>
-      <View style={styles.icon}>
-        <Icon name="alert-circle" size={16} color="danger" />
-      </View>
+      <LineIcon name="alert-circle" size={16} color="danger" />
       <Text color="danger" style={styles.message}>
         {message}
       </Text>
@@ -22,6 +20,5 @@ export default function FieldError({ message }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 6, flexShrink: 1 },
-  icon: { paddingTop: 2 },
   message: { flexShrink: 1 },
 });

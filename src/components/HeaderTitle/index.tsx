@@ -4,7 +4,7 @@ import Text from "@/components/Text";
 
 /** The left and right buttons, with their margins. */
 const HEADER_BUTTONS_WIDTH = 128;
-const MAX_FONT_SCALE = 1.15;
+const MAX_TITLE_FONT_SCALE = 1.15;
 
 type Props = { title: string; subtitle?: string };
 
@@ -13,8 +13,9 @@ export default function HeaderTitle({ title, subtitle }: Props): ReactElement {
   const { width } = useWindowDimensions();
   const textProps = {
     align: "center",
-    numberOfLines: 1,
-    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    // The header is two lines high.
+    numberOfLines: subtitle ? 1 : 2,
+    maxFontSizeMultiplier: MAX_TITLE_FONT_SCALE,
   } as const;
 
   return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Icon, { type IconName } from "@/components/Icon";
+import type { IconName } from "@/components/Icon";
+import LineIcon from "@/components/LineIcon";
 import Text from "@/components/Text";
 import type { ColorName } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
@@ -13,6 +14,7 @@ type Props = {
   iconColor?: ColorName;
 };
 
+/** A static fact inside a padded `Card`. For a menu entry, use `ListRow`. */
 export default function IconRow({
   icon,
   text,
@@ -20,8 +22,8 @@ export default function IconRow({
   iconColor = "textSecondary",
 }: Props): ReactElement {
   return (
-    <View style={[styles.row, { gap: description ? spacing.md : spacing.sm }]}>
-      <Icon name={icon} size={description ? 20 : 16} color={iconColor} />
+    <View accessible style={[styles.row, { gap: description ? spacing.md : spacing.sm }]}>
+      <LineIcon name={icon} size={description ? 20 : 16} color={iconColor} />
       <View style={styles.content}>
         <Text
           variant={description ? "bodyStrong" : "body"}
@@ -40,6 +42,6 @@ export default function IconRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
+  row: { flexDirection: "row" },
   content: { flexShrink: 1 },
 });

@@ -1,32 +1,20 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { MIN_TOUCH_SIZE, spacing } from "@/constants/layout";
-import { useLanguage } from "@/hooks/useLanguage";
-import { useToast } from "@/hooks/useToast";
-import { useServices } from "@/services/ServicesContext";
+import { useOpenLegalDocument } from "@/hooks/useOpenLegalDocument";
 
-type LegalDocument = "terms" | "privacy" | "account-deletion";
+const DOCUMENTS = ["terms", "privacy"] as const;
 
-type Props = { documents?: LegalDocument[] };
-
-export default function LegalLinks({ documents = ["terms", "privacy"] }: Props): ReactElement {
+export default function LegalLinks(): ReactElement {
   const { t } = useTranslation();
-  const { apiUrl } = useServices();
-  const language = useLanguage();
-  const showToast = useToast();
-
-  function openDocument(document: LegalDocument): void {
-    Linking.openURL(`${apiUrl}/legal/${document}?lang=${language}`).catch(() =>
-      showToast(t("legal.openFailed"), "error"),
-    );
-  }
+  const openDocument = useOpenLegalDocument();
 
   return (
     <View style={styles.row}>
-      {documents.map((document) => (
+      {DOCUMENTS.map((document) => (
         <Touchable
           key={document}
           role="link"

@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode, ComponentProps } from "react";
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Badge from "@/components/Badge";
 import Icon, { type IconName } from "@/components/Icon";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { CARD_PADDING, DISABLED_OPACITY, spacing } from "@/constants/layout";
-
-/** Larger text needs the icon's width to keep long words whole. */
-const MAX_FONT_SCALE_WITH_ICON = 1.5;
+import { useFontScale } from "@/hooks/useFontScale";
 
 type Props = {
   label: string;
@@ -20,10 +18,13 @@ type Props = {
   accessory?: ReactNode;
   /** Makes the row a radio option, with a check mark instead of the chevron. */
   isSelected?: boolean;
+  /** The row opens a web page. */
+  isExternalLink?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
 };
 
+/** A menu entry or option in a `ListCard`, with its own padding. */
 export default function ListRow({
   label,
   onPress,
@@ -33,20 +34,22 @@ export default function ListRow({
   badge,
   accessory,
   isSelected,
+  isExternalLink = false,
   isDestructive = false,
   isDisabled = false,
 }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { isLargeText } = useFontScale();
   const isOption = isSelected !== undefined;
+  const actionRole = isExternalLink ? "link" : "button";
   const defaultAccessory = isOption
     ? isSelected && <Icon name="check" color="link" />
-    : onPress && <Icon name="chevron-right" color="textSecondary" />;
+    : onPress && (
+        <Icon name={isExternalLink ? "external-link" : "chevron-right"} color="textSecondary" />
+      );
 
   const content = (
     <>
-      {icon && fontScale <= MAX_FONT_SCALE_WITH_ICON && (
-        <Icon name={icon} color={isDestructive ? "danger" : "link"} />
-      )}
+      {icon && !isLargeText && <Icon name={icon} color={isDestructive ? "danger" : "link"} />}
       <View style={styles.content}>
         <Text variant="label" color={isDestructive ? "danger" : "text"}>
           {label}
@@ -71,7 +74,7 @@ export default function ListRow({
 
   return (
     <Touchable
-      role={isOption ? "radio" : "button"}
+      role={isOption ? "radio" : actionRole}
       aria-checked={isSelected}
       aria-label={[label, description, value, badge?.label].filter(Boolean).join(", ")}
       disabled={isDisabled}

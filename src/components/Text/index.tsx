@@ -1,8 +1,15 @@
 import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps } from "react-native";
 import type { ColorName } from "@/constants/colors";
-import { textVariants, type TextVariant } from "@/constants/typography";
+import { MAX_FONT_SCALE, textVariants, type TextVariant } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
+
+/** As in the systems' own text styles, larger sizes scale less, which keeps long words whole. */
+const maxFontScales: Partial<Record<TextVariant, number>> = {
+  title: 1.5,
+  showTitleLarge: 1.5,
+  label: 1.75,
+};
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -20,7 +27,7 @@ export default function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales[variant] ?? MAX_FONT_SCALE}
       style={[textVariants[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

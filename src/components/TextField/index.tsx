@@ -1,20 +1,18 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
-import FieldError from "@/components/FieldError";
+import FieldFooter, { type FieldFooterProps } from "@/components/FieldFooter";
 import Icon, { type IconName } from "@/components/Icon";
 import Text from "@/components/Text";
 import { radii, spacing } from "@/constants/layout";
-import { fonts } from "@/constants/typography";
+import { fonts, MAX_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 
-type Props = Omit<TextInputProps, "style"> & {
-  label: string;
-  isLabelHidden?: boolean;
-  icon?: IconName;
-  hint?: string;
-  error?: string;
-  counter?: { count: number; limit: number };
-};
+type Props = Omit<TextInputProps, "style"> &
+  FieldFooterProps & {
+    label: string;
+    isLabelHidden?: boolean;
+    icon?: IconName;
+  };
 
 export default function TextField({
   label,
@@ -47,7 +45,7 @@ export default function TextField({
         {icon && <Icon name={icon} size={18} color="textSecondary" />}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           onFocus={(event) => {
             setIsFocused(true);
@@ -62,21 +60,7 @@ export default function TextField({
         />
       </View>
       {Boolean(error || hint || counter) && (
-        <View style={styles.footer}>
-          {error ? (
-            <FieldError message={error} />
-          ) : (
-            <Text variant="caption" color="textSecondary" style={styles.hint}>
-              {hint}
-            </Text>
-          )}
-          {counter && (
-            <Text
-              variant="caption"
-              color={counter.count > counter.limit ? "danger" : "textSecondary"}
-            >{`${counter.count}/${counter.limit}`}</Text>
-          )}
-        </View>
+        <FieldFooter hint={hint} error={error} counter={counter} />
       )}
     </View>
   );
@@ -103,6 +87,4 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 104, maxHeight: 200, textAlignVertical: "top" },
-  footer: { flexDirection: "row", justifyContent: "space-between", gap: spacing.md },
-  hint: { flexShrink: 1 },
 });

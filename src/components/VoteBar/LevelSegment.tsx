@@ -7,6 +7,8 @@ import Touchable from "@/components/Touchable";
 import type { ColorName } from "@/constants/colors";
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, spacing } from "@/constants/layout";
 import { voteLevelIcons } from "@/constants/voteLevels";
+import { useFontScale } from "@/hooks/useFontScale";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { useTheme } from "@/hooks/useTheme";
 import type { VoteLevel } from "@/lib/api/generated/types.gen";
 
@@ -39,6 +41,8 @@ export default function LevelSegment({
 }: Props): ReactElement {
   const { t } = useTranslation("votes");
   const { colors } = useTheme();
+  const { isLargeText } = useFontScale();
+  const isIconAbove = useIsNarrowScreen() && !isLargeText;
   const { content, icon = voteLevelIcons[level], frame } = stateStyles[state];
 
   return (
@@ -51,6 +55,7 @@ export default function LevelSegment({
       onPress={() => onPress()}
       style={[
         styles.segment,
+        isIconAbove && styles.stacked,
         frame && { backgroundColor: colors[frame.fill], borderColor: colors[frame.outline] },
         isDisabled && state === "available" && styles.disabled,
       ]}
@@ -80,6 +85,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: "transparent",
   },
+  stacked: { flexDirection: "column", gap: 1, paddingVertical: spacing.xs },
   spinner: { width: 14, height: 14, transform: [{ scale: 0.7 }] },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -5,6 +5,7 @@ import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { MIN_TOUCH_SIZE, radii, spacing } from "@/constants/layout";
 import { voteLevels } from "@/constants/voteLevels";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useRefetchOnFocus } from "@/hooks/useRefetchOnFocus";
 import { useSession } from "@/hooks/useSession";
@@ -25,6 +26,7 @@ function getLevelState(level: VoteLevel, currentLevel: VoteLevel | undefined): L
 export default function VoteBar({ showId }: Props): ReactElement {
   const { t } = useTranslation(["votes", "common"]);
   const { colors } = useTheme();
+  const { isLargeText } = useFontScale();
   const isOnline = useIsOnline();
   const { isSignedIn } = useSession();
   const myVotes = useMyVotes();
@@ -51,7 +53,7 @@ export default function VoteBar({ showId }: Props): ReactElement {
 
   return (
     <View role="group" aria-label={t("yourVote")} style={styles.container}>
-      <View style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
+      <View style={[styles.track, !isLargeText && styles.row, { backgroundColor: colors.surfaceMuted }]}>
         {voteLevels.map((level) => (
           <LevelSegment
             key={level}
@@ -63,7 +65,7 @@ export default function VoteBar({ showId }: Props): ReactElement {
           />
         ))}
       </View>
-      <View style={styles.footer}>
+      <View style={[styles.footer, !isLargeText && styles.inlineFooter]}>
         <Text variant="caption" color="textSecondary" aria-live="polite" style={styles.hint}>
           {getHint()}
         </Text>
@@ -86,13 +88,10 @@ export default function VoteBar({ showId }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   container: { marginBottom: -spacing.sm },
-  track: { flexDirection: "row", flexWrap: "wrap", padding: 3, borderRadius: radii.md },
-  footer: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-  },
-  hint: { flex: 1, paddingVertical: spacing.xs },
+  track: { padding: 3, borderRadius: radii.md },
+  row: { flexDirection: "row", flexWrap: "wrap" },
+  footer: { minHeight: MIN_TOUCH_SIZE },
+  inlineFooter: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  hint: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   withdrawal: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
 });

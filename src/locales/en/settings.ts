@@ -39,6 +39,7 @@ export default {
     expiredWarning: "Your tickets will be unavailable until you sign in again.",
     confirm: "Reset",
   },
+  legalTitle: "Legal",
   signOut: {
     label: "Sign out",
     title: "Sign out of this phone?",

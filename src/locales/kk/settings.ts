@@ -38,6 +38,7 @@ export default {
     expiredWarning: "Қайта кіргенше билеттер ашылмайды.",
     confirm: "Тазалау",
   },
+  legalTitle: "Құжаттар",
   signOut: {
     label: "Шығу",
     title: "Осы телефонда аккаунттан шығасыз ба?",

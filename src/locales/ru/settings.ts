@@ -38,6 +38,7 @@ export default {
     expiredWarning: "Билеты будут недоступны, пока вы не войдёте снова.",
     confirm: "Сбросить",
   },
+  legalTitle: "Документы",
   signOut: {
     label: "Выйти",
     title: "Выйти на этом телефоне?",

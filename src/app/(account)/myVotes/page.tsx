@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { StackPageProps } from "@/app/navigation";
 import CardList from "@/components/CardList";
+import CardListSkeleton from "@/components/CardListSkeleton";
 import EmptyState from "@/components/EmptyState";
 import OfflineBanner from "@/components/OfflineBanner";
 import QueryContent from "@/components/QueryContent";
-import RowListSkeleton from "@/components/RowListSkeleton";
 import Screen from "@/components/Screen";
 import SignedOutState from "@/components/SignedOutState";
 import { useRefetchOnFocus } from "@/hooks/useRefetchOnFocus";
@@ -43,7 +43,7 @@ export default function MyVotesPage({ navigation }: StackPageProps<"MyVotes">): 
     return (
       <Screen onRefresh={query.refetch}>
         {query.data && <OfflineBanner query={query} />}
-        <QueryContent query={query} skeleton={<RowListSkeleton rowCount={4} />}>
+        <QueryContent query={query} skeleton={<CardListSkeleton />}>
           {() => (
             <EmptyState
               icon="heart"

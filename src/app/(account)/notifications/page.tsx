@@ -1,11 +1,11 @@
 import { useLayoutEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { StackPageProps } from "@/app/navigation";
+import CardListSkeleton from "@/components/CardListSkeleton";
 import EmptyState from "@/components/EmptyState";
 import IconButton from "@/components/IconButton";
 import OfflineBanner from "@/components/OfflineBanner";
 import QueryContent from "@/components/QueryContent";
-import RowListSkeleton from "@/components/RowListSkeleton";
 import Screen from "@/components/Screen";
 import SignedOutState from "@/components/SignedOutState";
 import { useSession } from "@/hooks/useSession";
@@ -44,17 +44,13 @@ export default function NotificationsPage({
   }
 
   if (query.data && query.data.notifications.length > 0) {
-    return (
-      <Screen isScrollable={false}>
-        <InboxList inbox={query.data} query={query} />
-      </Screen>
-    );
+    return <InboxList inbox={query.data} query={query} />;
   }
 
   return (
     <Screen onRefresh={query.refetch}>
       {query.data && <OfflineBanner query={query} />}
-      <QueryContent query={query} skeleton={<RowListSkeleton rowCount={5} />}>
+      <QueryContent query={query} skeleton={<CardListSkeleton />}>
         {() => (
           <EmptyState icon="bell" title={t("inbox.emptyTitle")} message={t("inbox.emptyMessage")} />
         )}

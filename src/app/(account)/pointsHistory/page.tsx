@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import CardList from "@/components/CardList";
+import CardListSkeleton from "@/components/CardListSkeleton";
 import EmptyState from "@/components/EmptyState";
 import OfflineBanner from "@/components/OfflineBanner";
 import QueryContent from "@/components/QueryContent";
-import RowListSkeleton from "@/components/RowListSkeleton";
 import Screen from "@/components/Screen";
 import SignedOutState from "@/components/SignedOutState";
 import { useRefetchOnFocus } from "@/hooks/useRefetchOnFocus";
@@ -36,7 +36,7 @@ export default function PointsHistoryPage(): ReactElement {
       <Screen onRefresh={query.refetch}>
         {query.data && <OfflineBanner query={query} />}
         <PointsRules />
-        <QueryContent query={query} skeleton={<RowListSkeleton rowCount={4} />}>
+        <QueryContent query={query} skeleton={<CardListSkeleton />}>
           {() => (
             <EmptyState
               icon="award"

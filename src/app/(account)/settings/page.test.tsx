@@ -136,12 +136,19 @@ describe("the language", () => {
     await app.user.press(screen.getByRole("radio", { name: "Қазақша" }));
   }
 
-  it("changes the screen and the profile's locale", async () => {
+  it("changes the screen's text", async () => {
     const app = await renderSettings();
 
     await chooseKazakh(app);
 
     expect(await screen.findByText("Құпиялылық")).toBeOnTheScreen();
+  });
+
+  it("saves the profile's locale", async () => {
+    const app = await renderSettings();
+
+    await chooseKazakh(app);
+
     await waitFor(() => expect(app.server.state.profile.locale).toBe("kk"));
   });
 
@@ -200,15 +207,23 @@ describe("sign-out", () => {
 });
 
 describe("local reset", () => {
-  it("returns to the first-launch city picker and keeps the session across a restart", async () => {
+  async function resetAndRestart() {
     const app = await renderSettings();
-
     await pressButtons(app, /^Local reset/, "Reset");
     await screen.findByText("Welcome to Sahna");
+    return app.restart();
+  }
 
-    const restartedApp = await app.restart();
-    expect(restartedApp.store.getState().settings.cityId).toBeNull();
-    expect(restartedApp.store.getState().session.token).not.toBeNull();
+  it("erases the chosen city", async () => {
+    const app = await resetAndRestart();
+
+    expect(app.store.getState().settings.cityId).toBeNull();
+  });
+
+  it("keeps the session", async () => {
+    const app = await resetAndRestart();
+
+    expect(app.store.getState().session.token).not.toBeNull();
   });
 
   it("writes nothing to the server, although the language changes", async () => {

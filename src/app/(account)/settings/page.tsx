@@ -2,7 +2,6 @@ import Constants from "expo-constants";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { StackPageProps } from "@/app/navigation";
-import LegalLinks from "@/components/LegalLinks";
 import ListCard from "@/components/ListCard";
 import ListRow from "@/components/ListRow";
 import OfflineBanner from "@/components/OfflineBanner";
@@ -16,6 +15,7 @@ import CityRow from "./components/CityRow";
 import DisplayNameRow from "./components/DisplayNameRow";
 import ExportRow from "./components/ExportRow";
 import LanguageRow from "./components/LanguageRow";
+import LegalSection from "./components/LegalSection";
 import LocalResetRow from "./components/LocalResetRow";
 import ShowNameRow from "./components/ShowNameRow";
 import SignOutRow from "./components/SignOutRow";
@@ -57,6 +57,8 @@ export default function SettingsPage({ navigation }: StackPageProps<"Settings">)
         </ListCard>
       </Section>
 
+      <LegalSection />
+
       {userId !== null && (
         <ListCard>
           <SignOutRow />
@@ -71,7 +73,6 @@ export default function SettingsPage({ navigation }: StackPageProps<"Settings">)
         </ListCard>
       )}
 
-      <LegalLinks documents={["terms", "privacy", "account-deletion"]} />
       <Text variant="caption" color="textSecondary" align="center">
         {t("version", { version: Constants.expoConfig?.version })}
       </Text>

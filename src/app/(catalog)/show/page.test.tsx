@@ -37,6 +37,18 @@ it("expands a long description", async () => {
   expect(screen.getByText(/heard of in songs/)).toBeOnTheScreen();
 });
 
+it("collapses the description when a link opens another show", async () => {
+  const app = await renderShow({
+    prepare: ({ state }) => (state.shows[1].description = state.shows[0].description),
+  });
+  await app.user.press(screen.getByText("More"));
+
+  await app.openLink("/playbill/the-seagull");
+
+  await screen.findByRole("heading", { name: "The Seagull" });
+  expect(screen.getByText("More")).toBeOnTheScreen();
+});
+
 it("lists the chosen city first and the others by date", async () => {
   await renderShow({ cityId: "shymkent" });
 

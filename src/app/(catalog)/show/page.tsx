@@ -28,7 +28,12 @@ const POSTER_OVERLAP = 28;
 /** A mistyped link can hold an id that fails validation. */
 const UNAVAILABLE_STATUSES = [400, 404];
 
-export default function ShowPage({ route, navigation }: StackPageProps<"Show">): ReactElement {
+export default function ShowPage(props: StackPageProps<"Show">): ReactElement {
+  // A link to another show reuses this screen, and must not inherit its scroll position or state.
+  return <ShowScreen key={props.route.params.showId} {...props} />;
+}
+
+function ShowScreen({ route, navigation }: StackPageProps<"Show">): ReactElement {
   const { showId } = route.params;
   const { t } = useTranslation("show");
   const insets = useSafeAreaInsets();
@@ -102,7 +107,15 @@ export default function ShowPage({ route, navigation }: StackPageProps<"Show">):
               }}
             />
           ) : (
-            <QueryContent query={query} skeleton={<ShowSkeleton />}>
+            <QueryContent
+              query={query}
+              skeleton={
+                <ShowSkeleton
+                  posterHeight={posterHeight - headerBottom}
+                  posterOverlap={POSTER_OVERLAP}
+                />
+              }
+            >
               {({ show, cities }) => (
                 <>
                   <ShowSummary show={show} />

@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { StackPageProps } from "@/app/navigation";
 import CardList from "@/components/CardList";
+import CardListSkeleton from "@/components/CardListSkeleton";
 import EmptyState from "@/components/EmptyState";
 import OfflineBanner from "@/components/OfflineBanner";
 import QueryContent from "@/components/QueryContent";
-import RowListSkeleton from "@/components/RowListSkeleton";
 import Screen from "@/components/Screen";
 import { useChosenCity } from "@/hooks/useChosenCity";
 import { useNow } from "@/hooks/useNow";
@@ -85,7 +85,7 @@ export default function WishListPage({ navigation }: StackPageProps<"WishList">)
     return (
       <Screen onRefresh={query.refetch}>
         {catalog && <OfflineBanner query={query} />}
-        <QueryContent query={query} skeleton={<RowListSkeleton rowCount={5} />}>
+        <QueryContent query={query} skeleton={<CardListSkeleton />}>
           {({ shows }) => renderEmptyState(shows.length > 0)}
         </QueryContent>
       </Screen>

@@ -94,14 +94,19 @@ it("says that finalists come later while the season is open", async () => {
   expect(await screen.findByText(/Finalists will be announced/)).toBeOnTheScreen();
 });
 
-it("shows the winner and the stored totals once the season is closed", async () => {
+it("ranks by the stored totals once the season is closed", async () => {
   await renderAward({ award: { season: closedSeason } });
 
   expect(await findRankingLabels()).toEqual([
     "1. The Cherry Orchard, score 9",
     "2. Kyz Zhibek, score 4",
   ]);
-  expect(screen.getByLabelText("Winner of the season, The Cherry Orchard")).toBeOnTheScreen();
+});
+
+it("shows the winner once the season is closed", async () => {
+  await renderAward({ award: { season: closedSeason } });
+
+  expect(await screen.findByLabelText("Winner of the season, The Cherry Orchard")).toBeOnTheScreen();
 });
 
 it("names a winner that is no longer published", async () => {
@@ -110,11 +115,16 @@ it("names a winner that is no longer published", async () => {
   expect(await screen.findByLabelText("Winner of the season, The Cherry Orchard")).toBeDisabled();
 });
 
-it("explains that there is no season and no ranking yet", async () => {
-  await renderAward({ award: { season: null }, voteTotals: [] });
+it("explains that there is no season yet", async () => {
+  await renderAward({ award: { season: null } });
 
   expect(await screen.findByText("The season hasn't started yet")).toBeOnTheScreen();
-  expect(screen.getByText("The ranking starts with the first vote.")).toBeOnTheScreen();
+});
+
+it("explains that there is no ranking yet", async () => {
+  await renderAward({ voteTotals: [] });
+
+  expect(await screen.findByText("The ranking starts with the first vote.")).toBeOnTheScreen();
 });
 
 it("opens the wish list", async () => {

@@ -2,10 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import OfflineBanner from "@/components/OfflineBanner";
 import QueryContent from "@/components/QueryContent";
-import RowListSkeleton from "@/components/RowListSkeleton";
-import Skeleton from "@/components/Skeleton";
 import TabScreen from "@/components/TabScreen";
-import { radii } from "@/constants/layout";
 import { useNow } from "@/hooks/useNow";
 import { useRefetchOnFocus } from "@/hooks/useRefetchOnFocus";
 import { useCurrentSeason } from "@/lib/api/awards";
@@ -14,6 +11,7 @@ import { combineQueries } from "@/lib/api/combineQueries";
 import type { AwardSeason } from "@/lib/api/generated/types.gen";
 import { useVoteTotals } from "@/lib/api/votes";
 import AwardContent from "./components/AwardContent";
+import AwardSkeleton from "./components/AwardSkeleton";
 import { getSeasonStatus } from "./getSeasonStatus";
 
 const STATUS_INTERVAL_MS = 60_000;
@@ -41,16 +39,7 @@ export default function AwardPage(): ReactElement {
       onRefresh={query.refetch}
     >
       {query.data && <OfflineBanner query={query} />}
-      <QueryContent
-        query={query}
-        skeleton={
-          <>
-            <Skeleton height={176} radius={radii.lg} />
-            <Skeleton width="30%" height={20} />
-            <RowListSkeleton rowCount={4} />
-          </>
-        }
-      >
+      <QueryContent query={query} skeleton={<AwardSkeleton />}>
         {(data) => <AwardContent {...data} />}
       </QueryContent>
     </TabScreen>

@@ -4,8 +4,10 @@ import { StyleSheet, View } from "react-native";
 import Poster from "@/components/Poster";
 import Text from "@/components/Text";
 import { CARD_PADDING, spacing } from "@/constants/layout";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { OpenOrder } from "@/lib/api/generated/types.gen";
+import { capitalize } from "@/lib/capitalize";
 import { formatVenueDate } from "@/lib/formatDate";
 import { formatKzt } from "@/lib/formatNumber";
 
@@ -30,16 +32,17 @@ function getOutcome({ order, isRefundChosen }: Props): keyof typeof OUTCOME_COLO
 export default function OpenOrderRow({ order, isRefundChosen }: Props): ReactElement {
   const { t } = useTranslation("settings");
   const language = useLanguage();
+  const { isLargeText } = useFontScale();
   const { performance, ticketCount, totalKzt } = order;
   const outcome = getOutcome({ order, isRefundChosen });
 
   return (
     <View accessible style={styles.row}>
-      <Poster url={performance.posterThumbnailUrl} size={56} />
+      {!isLargeText && <Poster url={performance.posterThumbnailUrl} size={56} />}
       <View style={styles.text}>
         <Text variant="bodyStrong">{performance.showTitle}</Text>
         <Text variant="caption" color="textSecondary">
-          {formatVenueDate(performance.startsAt, language)} · {performance.cityName}
+          {capitalize(formatVenueDate(performance.startsAt, language))} · {performance.cityName}
         </Text>
         <Text variant="caption" color="textSecondary">
           {t("deletion.ticketCount", { count: ticketCount })} · {formatKzt(totalKzt)}

@@ -7,6 +7,7 @@ import Poster from "@/components/Poster";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { spacing } from "@/constants/layout";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { City, Show, Vote } from "@/lib/api/generated/types.gen";
 import { formatLocalDate } from "@/lib/formatDate";
@@ -17,14 +18,15 @@ type Props = { vote: Vote; show: Show; city: City | undefined };
 export default function VoteRow({ vote, show, city }: Props): ReactElement {
   const navigation = useNavigation();
   const language = useLanguage();
+  const { isLargeText } = useFontScale();
   const date = formatLocalDate(vote.updatedAt, language, "dateWithYear");
 
   return (
     <Touchable onPress={() => navigation.navigate("Show", { showId: show.id })}>
       <Card style={styles.card}>
-        <Poster url={show.posterThumbnailUrl} size={72} />
+        {!isLargeText && <Poster url={show.posterThumbnailUrl} size={72} />}
         <View style={styles.details}>
-          <Text variant="showTitle" numberOfLines={3} style={styles.title}>
+          <Text variant="showTitleSmall" numberOfLines={3}>
             {show.title}
           </Text>
           <Text variant="caption" color="textSecondary">
@@ -41,5 +43,4 @@ export default function VoteRow({ vote, show, city }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", padding: spacing.md },
   details: { flex: 1, gap: spacing.xs },
-  title: { fontSize: 17, lineHeight: 22 },
 });

@@ -1,13 +1,12 @@
-import { FlashList } from "@shopify/flash-list";
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import Button from "@/components/Button";
+import CardList from "@/components/CardList";
 import OfflineBanner from "@/components/OfflineBanner";
-import PullToRefresh from "@/components/PullToRefresh";
 import Text from "@/components/Text";
-import { SCREEN_PADDING, spacing } from "@/constants/layout";
+import { spacing } from "@/constants/layout";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useOpenNotification } from "@/hooks/useOpenNotification";
 import { useToast } from "@/hooks/useToast";
@@ -33,7 +32,7 @@ export default function InboxList({ inbox, query }: Props): ReactElement {
   }
 
   const header = (
-    <View style={styles.header}>
+    <>
       <OfflineBanner query={query} />
       {inbox.unreadCount > 0 && (
         <View style={styles.summary}>
@@ -50,11 +49,11 @@ export default function InboxList({ inbox, query }: Props): ReactElement {
           />
         </View>
       )}
-    </View>
+    </>
   );
 
   return (
-    <FlashList
+    <CardList
       data={inbox.notifications}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
@@ -68,27 +67,23 @@ export default function InboxList({ inbox, query }: Props): ReactElement {
           }
         />
       )}
-      ListHeaderComponent={header}
+      header={header}
       ListFooterComponent={
         query.isFetchingNextPage ? <ActivityIndicator aria-label={t("common:loading")} /> : null
       }
       onEndReached={loadNextPage}
-      // A new notification appears at the top, and must not be scrolled out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-      contentContainerStyle={styles.content}
+      onRefresh={query.refetch}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SCREEN_PADDING },
-  header: { paddingVertical: spacing.xs },
   summary: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
+    marginVertical: -spacing.sm,
     paddingLeft: spacing.xs,
   },
   markAllButton: { paddingHorizontal: spacing.xs },

@@ -5,7 +5,7 @@ import Card from "@/components/Card";
 import Icon from "@/components/Icon";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
-import { radii, spacing } from "@/constants/layout";
+import { radii } from "@/constants/layout";
 import { TOPIC_ICONS } from "@/constants/topicIcons";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useTheme } from "@/hooks/useTheme";
@@ -25,7 +25,7 @@ export default function NotificationCard({ notification, onPress }: Props): Reac
   const labelParts = isRead ? [title, body, time] : [t("inbox.unread"), title, body, time];
 
   return (
-    <Touchable aria-label={labelParts.join(", ")} onPress={onPress} style={styles.touchable}>
+    <Touchable aria-label={labelParts.join(", ")} onPress={onPress}>
       <Card style={styles.card}>
         <View
           style={[
@@ -52,7 +52,6 @@ export default function NotificationCard({ notification, onPress }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  touchable: { marginBottom: spacing.sm },
   card: { flexDirection: "row" },
   iconCircle: {
     width: ICON_CIRCLE_SIZE,

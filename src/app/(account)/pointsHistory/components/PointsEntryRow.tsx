@@ -6,6 +6,7 @@ import type { IconName } from "@/components/Icon";
 import Medallion from "@/components/Medallion";
 import Text from "@/components/Text";
 import { spacing } from "@/constants/layout";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { PointsEntry, PointsReason } from "@/lib/api/generated/types.gen";
 import { formatLocalDate } from "@/lib/formatDate";
@@ -23,12 +24,15 @@ const reasonIcons: Record<PointsReason, IconName> = {
 export default function PointsEntryRow({ entry }: Props): ReactElement {
   const { t } = useTranslation("cabinet");
   const language = useLanguage();
+  const { isLargeText } = useFontScale();
   const isReversal = entry.points < 0;
   const date = formatLocalDate(entry.createdAt, language, "dateWithYear");
 
   return (
     <Card accessible style={styles.card}>
-      <Medallion icon={reasonIcons[entry.reason]} size={44} isMuted={isReversal} />
+      {!isLargeText && (
+        <Medallion icon={reasonIcons[entry.reason]} size={44} isMuted={isReversal} />
+      )}
       <View style={styles.details}>
         <Text variant="bodyStrong">{t(`points.reasons.${entry.reason}`)}</Text>
         {entry.showTitle ? <Text variant="caption">{entry.showTitle}</Text> : null}

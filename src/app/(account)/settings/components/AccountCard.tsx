@@ -5,18 +5,16 @@ import { StyleSheet, View } from "react-native";
 import Banner from "@/components/Banner";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
-import Icon from "@/components/Icon";
-import Skeleton from "@/components/Skeleton";
+import Medallion from "@/components/Medallion";
+import RowListSkeleton from "@/components/RowListSkeleton";
 import Text from "@/components/Text";
-import { radii, spacing } from "@/constants/layout";
+import { spacing } from "@/constants/layout";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useSession } from "@/hooks/useSession";
-import { useTheme } from "@/hooks/useTheme";
 import { getErrorMessage } from "@/lib/api/errors";
 import { useProfile } from "@/lib/api/profile";
 
 const AVATAR_SIZE = 52;
-const CARD_HEIGHT = 86;
 
 /** Has its own loading and error states, so that the local settings below it always work. */
 export default function AccountCard(): ReactElement | null {
@@ -51,18 +49,15 @@ export default function AccountCard(): ReactElement | null {
   }
   return (
     <View accessible role="progressbar" aria-label={t("common:loading")}>
-      <Skeleton height={CARD_HEIGHT} radius={radii.lg} />
+      <RowListSkeleton rowCount={1} />
     </View>
   );
 }
 
 function Identity({ title, caption }: { title: string; caption: string }): ReactElement {
-  const { colors } = useTheme();
   return (
-    <View style={styles.identity}>
-      <View style={[styles.avatar, { backgroundColor: colors.brandLight }]}>
-        <Icon name="user" size={24} color="onBrand" />
-      </View>
+    <View accessible style={styles.identity}>
+      <Medallion icon="user" size={AVATAR_SIZE} />
       <View style={styles.text}>
         <Text variant="section">{title}</Text>
         <Text variant="caption" color="textSecondary">
@@ -75,12 +70,5 @@ function Identity({ title, caption }: { title: string; caption: string }): React
 
 const styles = StyleSheet.create({
   identity: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  avatar: {
-    width: AVATAR_SIZE,
-    height: AVATAR_SIZE,
-    borderRadius: radii.pill,
-    alignItems: "center",
-    justifyContent: "center",
-  },
   text: { flex: 1 },
 });

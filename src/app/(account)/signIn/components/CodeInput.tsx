@@ -17,7 +17,7 @@ export default function CodeInput({ value, hasError, onChangeText }: Props): Rea
 
   function getBorderColor(index: number): string {
     if (hasError) return colors.danger;
-    return isFocused && index === value.length ? colors.link : colors.border;
+    return isFocused && index === value.length ? colors.link : colors.borderStrong;
   }
 
   return (

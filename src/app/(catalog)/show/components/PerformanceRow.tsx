@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Badge from "@/components/Badge";
 import Button from "@/components/Button";
 import SeatAlertButton from "@/components/SeatAlertButton";
 import Text from "@/components/Text";
 import { radii, spacing } from "@/constants/layout";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useTheme } from "@/hooks/useTheme";
@@ -16,7 +17,7 @@ import { formatVenueDate, type DateStyle } from "@/lib/formatDate";
 import { formatKzt } from "@/lib/formatNumber";
 import { getLowestPrice, getSalesState } from "@/lib/performances";
 
-const MIN_DETAILS_WIDTH = 100;
+const MIN_DETAILS_WIDTH = 124;
 
 type Props = { performance: Performance; cityName: string; now: number };
 
@@ -26,7 +27,7 @@ export default function PerformanceRow({ performance, cityName, now }: Props): R
   const language = useLanguage();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useFontScale();
   const { id, startsAt, previousStartsAt, salesOpenAt, venueName } = performance;
   const salesState = getSalesState(performance, now);
   const isCancelled = salesState === "cancelled";
@@ -57,7 +58,7 @@ export default function PerformanceRow({ performance, cityName, now }: Props): R
           {formatStart("shortMonth").replace(".", "").toUpperCase()}
         </Text>
       </View>
-      <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * Math.min(fontScale, 2) }]}>
+      <View accessible style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
         <Text variant="bodyStrong" style={isCancelled && styles.cancelled}>
           {capitalize(formatStart("weekdayTime"))}
         </Text>
@@ -75,26 +76,30 @@ export default function PerformanceRow({ performance, cityName, now }: Props): R
           </Text>
         )}
       </View>
-      <View style={styles.action}>
-        {salesState === "onSale" && (
-          <Button
-            size="compact"
-            label={t("buy")}
-            accessibilityLabel={`${t("buy")}: ${formatStart("full")}, ${cityName}`}
-            isDisabled={!isOnline}
-            onPress={() => navigation.navigate("SeatMap", { performanceId: id })}
-          />
-        )}
-        {salesState === "soldOut" && <SeatAlertButton performanceId={id} />}
-        {isCancelled && <Badge tone="error" label={t("cancelled")} />}
-      </View>
+      {salesState === "onSale" && (
+        <Button
+          size="compact"
+          label={t("buy")}
+          accessibilityLabel={`${t("buy")}: ${formatStart("full")}, ${cityName}`}
+          isDisabled={!isOnline}
+          onPress={() => navigation.navigate("SeatMap", { performanceId: id })}
+          style={styles.action}
+        />
+      )}
+      {salesState === "soldOut" && (
+        <View style={styles.action}>
+          <SeatAlertButton performanceId={id} />
+        </View>
+      )}
+      {isCancelled && <Badge tone="error" label={t("cancelled")} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // On a narrow screen or with large text, the action wraps under the details.
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.md },
+  // On a narrow screen or with large text, the action wraps under the details and fills
+  // that line. On a shared line the details take the free width.
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.md },
   date: {
     minWidth: 50,
     alignItems: "center",
@@ -103,7 +108,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   month: { fontSize: 12, lineHeight: 15 },
-  details: { flexGrow: 1, flexShrink: 1 },
+  details: { flexGrow: 1000, flexShrink: 1 },
   cancelled: { textDecorationLine: "line-through" },
-  action: { marginLeft: "auto", paddingVertical: spacing.xs },
+  action: { flexGrow: 1 },
 });

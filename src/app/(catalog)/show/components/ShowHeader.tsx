@@ -5,8 +5,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import HeaderTitle from "@/components/HeaderTitle";
 import IconButton from "@/components/IconButton";
-import Text from "@/components/Text";
 import { SCREEN_PADDING, spacing } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
 import { useToast } from "@/hooks/useToast";
@@ -58,17 +58,7 @@ export default function ShowHeader({ show, isOverPoster }: Props): ReactElement 
         accessibilityLabel={t("common:back")}
         onPress={navigation.goBack}
       />
-      {show && !isOverPoster && (
-        <Text
-          variant="section"
-          align="center"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}
-        >
-          {show.title}
-        </Text>
-      )}
+      {show && !isOverPoster && <HeaderTitle title={show.title} />}
       {show && (
         <IconButton
           icon="share"
@@ -95,5 +85,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_PADDING,
   },
   scrim: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
-  title: { flex: 1 },
 });

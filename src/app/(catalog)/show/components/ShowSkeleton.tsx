@@ -1,12 +1,19 @@
 import type { ReactElement } from "react";
 import Card from "@/components/Card";
 import Skeleton from "@/components/Skeleton";
-import { radii } from "@/constants/layout";
+import { radii, SCREEN_PADDING, spacing } from "@/constants/layout";
 
-export default function ShowSkeleton(): ReactElement {
+type Props = { posterHeight: number; posterOverlap: number };
+
+export default function ShowSkeleton({ posterHeight, posterOverlap }: Props): ReactElement {
   return (
     <>
-      <Skeleton height={150} radius={radii.lg} />
+      <Skeleton
+        width="auto"
+        height={posterHeight}
+        radius={0}
+        style={{ marginHorizontal: -SCREEN_PADDING, marginBottom: -posterOverlap - spacing.md }}
+      />
       <Card>
         <Skeleton width="60%" height={28} />
         <Skeleton width="70%" height={24} radius={radii.pill} />

@@ -10,6 +10,7 @@ import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { MIN_TOUCH_SIZE, spacing } from "@/constants/layout";
 import { voteLevelIcons } from "@/constants/voteLevels";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useCities } from "@/lib/api/catalog";
 import type { Show, Vote } from "@/lib/api/generated/types.gen";
 import WishButton from "./WishButton";
@@ -31,6 +32,7 @@ export default function WishRow({
 }: Props): ReactElement {
   const { t } = useTranslation("votes");
   const navigation = useNavigation();
+  const { isLargeText } = useFontScale();
   const { data: cities } = useCities();
   const isVotedElsewhere = vote !== undefined && vote.cityId !== cityId;
   const voteCity = cities?.find(({ id }) => id === vote?.cityId);
@@ -41,9 +43,9 @@ export default function WishRow({
         onPress={() => navigation.navigate("Show", { showId: show.id })}
         style={styles.show}
       >
-        <Poster url={show.posterThumbnailUrl} size={56} />
+        {!isLargeText && <Poster url={show.posterThumbnailUrl} size={56} />}
         <View style={styles.details}>
-          <Text variant="showTitle" numberOfLines={3} style={styles.title}>
+          <Text variant="showTitleSmall" numberOfLines={3}>
             {show.title}
           </Text>
           <Text variant="caption" color="textSecondary">
@@ -88,5 +90,4 @@ const styles = StyleSheet.create({
   show: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md },
   details: { flex: 1, gap: spacing.xs },
   action: { minWidth: 76, alignItems: "center", gap: 2 },
-  title: { fontSize: 17, lineHeight: 22 },
 });

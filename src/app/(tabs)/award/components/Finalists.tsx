@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import Banner from "@/components/Banner";
 import Medallion from "@/components/Medallion";
 import Poster from "@/components/Poster";
@@ -9,6 +9,7 @@ import Section from "@/components/Section";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { radii, SCREEN_PADDING, spacing } from "@/constants/layout";
+import { useFontScale } from "@/hooks/useFontScale";
 import type { Show } from "@/lib/api/generated/types.gen";
 
 /** Narrow enough that the next poster shows at the screen's edge. */
@@ -20,7 +21,7 @@ type Props = { shows: Show[]; winnerShowId: string | null };
 export default function Finalists({ shows, winnerShowId }: Props): ReactElement | null {
   const { t } = useTranslation("award");
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useFontScale();
   const width = FINALIST_WIDTH * Math.min(fontScale, MAX_WIDTH_SCALE);
 
   if (shows.length === 0) {

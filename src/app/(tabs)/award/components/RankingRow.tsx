@@ -5,7 +5,10 @@ import ScoreBar from "@/components/ScoreBar";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { MIN_TOUCH_SIZE, spacing } from "@/constants/layout";
+import { useFontScale } from "@/hooks/useFontScale";
 import { formatNumber } from "@/lib/formatNumber";
+
+const RANK_WIDTH = 18;
 
 type Props = {
   rank: number;
@@ -25,13 +28,18 @@ export default function RankingRow({
   onPress,
 }: Props): ReactElement {
   const { t } = useTranslation("award");
+  const { fontScale, isLargeText } = useFontScale();
   const label = t("rankings.rowLabel", { rank, name, score });
   const content = (
     <>
-      <Text variant="bodyStrong" color={rank === 1 ? "price" : "textSecondary"} style={styles.rank}>
+      <Text
+        variant="bodyStrong"
+        color={rank === 1 ? "price" : "textSecondary"}
+        style={[styles.rank, { minWidth: RANK_WIDTH * fontScale }]}
+      >
         {rank}
       </Text>
-      {thumbnail}
+      {!isLargeText && thumbnail}
       <View style={styles.details}>
         <View style={styles.heading}>
           <Text variant="bodyStrong" style={styles.name}>
@@ -57,8 +65,8 @@ export default function RankingRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 10 },
-  rank: { minWidth: 18, fontVariant: ["tabular-nums"] },
+  rank: { fontVariant: ["tabular-nums"] },
   details: { flex: 1, gap: 6 },
   heading: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { StyleSheet, View } from "react-native";
 import BottomSheet from "@/components/BottomSheet";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
@@ -11,6 +11,7 @@ import ScoreBar from "@/components/ScoreBar";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { CARD_PADDING, spacing } from "@/constants/layout";
+import { useFontScale } from "@/hooks/useFontScale";
 import type { BadgeProgress } from "@/lib/api/generated/types.gen";
 import { formatNumber } from "@/lib/formatNumber";
 import { badgeIcons } from "../badgeIcons";
@@ -24,7 +25,7 @@ type Props = { points: number; badges: BadgeProgress[] };
 export default function PointsCard({ points, badges }: Props): ReactElement {
   const { t } = useTranslation("cabinet");
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useFontScale();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function describeProgress({ id, progress, goal, isEarned }: BadgeProgress): string {
@@ -62,7 +63,7 @@ export default function PointsCard({ points, badges }: Props): ReactElement {
             key={badge.id}
             aria-label={`${t(`badges.${badge.id}.title`)}, ${describeProgress(badge)}`}
             onPress={() => setIsSheetVisible(true)}
-            style={[styles.badge, { flexBasis: MIN_BADGE_WIDTH * Math.min(fontScale, 2) }]}
+            style={[styles.badge, { flexBasis: MIN_BADGE_WIDTH * fontScale }]}
           >
             <Medallion icon={badgeIcons[badge.id]} size={54} isMuted={!badge.isEarned} />
             <Text variant="captionStrong" align="center" style={styles.badgeTitle}>
@@ -80,7 +81,7 @@ export default function PointsCard({ points, badges }: Props): ReactElement {
         onClose={() => setIsSheetVisible(false)}
       >
         {badges.map((badge) => (
-          <View key={badge.id} style={styles.rule}>
+          <View key={badge.id} accessible style={styles.rule}>
             <Medallion icon={badgeIcons[badge.id]} size={54} isMuted={!badge.isEarned} />
             <View style={styles.ruleDetails}>
               <Text variant="bodyStrong">{t(`badges.${badge.id}.title`)}</Text>

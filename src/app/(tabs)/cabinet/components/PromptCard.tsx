@@ -9,6 +9,7 @@ import Poster from "@/components/Poster";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { spacing } from "@/constants/layout";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useToast } from "@/hooks/useToast";
 import { getErrorMessage } from "@/lib/api/errors";
 import type { Prompt, Show } from "@/lib/api/generated/types.gen";
@@ -24,6 +25,7 @@ type Props = {
 export default function PromptCard({ show, prompts, hasVote }: Props): ReactElement {
   const { t } = useTranslation("cabinet");
   const navigation = useNavigation();
+  const { isLargeText } = useFontScale();
   const showToast = useToast();
   const dismissal = useDismissPrompts();
   const question = t("prompt.question", { title: show.title });
@@ -41,7 +43,7 @@ export default function PromptCard({ show, prompts, hasVote }: Props): ReactElem
           onPress={() => navigation.navigate("Show", { showId: show.id })}
           style={styles.show}
         >
-          <Poster url={show.posterThumbnailUrl} size={52} />
+          {!isLargeText && <Poster url={show.posterThumbnailUrl} size={52} />}
           <View style={styles.details}>
             <Text variant="bodyStrong">{question}</Text>
             <Text variant="caption" color="textSecondary">

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import FieldError from "@/components/FieldError";
+import Text from "@/components/Text";
+import { spacing } from "@/constants/layout";
+
+export type FieldFooterProps = {
+  hint?: string;
+  /** Replaces the hint. */
+  error?: string;
+  counter?: { count: number; limit: number };
+};
+
+/** The line under a text input. */
+export default function FieldFooter({ hint, error, counter }: FieldFooterProps): ReactElement {
+  return (
+    <View style={styles.footer}>
+      {error ? (
+        <FieldError message={error} />
+      ) : (
+        <Text variant="caption" color="textSecondary" style={styles.hint}>
+          {hint}
+        </Text>
+      )}
+      {counter && (
+        <Text variant="caption" color={counter.count > counter.limit ? "danger" : "textSecondary"}>
+          {`${counter.count}/${counter.limit}`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: "row", justifyContent: "space-between", gap: spacing.md },
+  hint: { flexShrink: 1 },
+});
