@@ -53,7 +53,9 @@ export default function VoteBar({ showId }: Props): ReactElement {
 
   return (
     <View role="group" aria-label={t("yourVote")} style={styles.container}>
-      <View style={[styles.track, !isLargeText && styles.row, { backgroundColor: colors.surfaceMuted }]}>
+      <View
+        style={[styles.track, !isLargeText && styles.row, { backgroundColor: colors.surfaceMuted }]}
+      >
         {voteLevels.map((level) => (
           <LevelSegment
             key={level}

@@ -106,7 +106,9 @@ it("ranks by the stored totals once the season is closed", async () => {
 it("shows the winner once the season is closed", async () => {
   await renderAward({ award: { season: closedSeason } });
 
-  expect(await screen.findByLabelText("Winner of the season, The Cherry Orchard")).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText("Winner of the season, The Cherry Orchard"),
+  ).toBeOnTheScreen();
 });
 
 it("names a winner that is no longer published", async () => {
