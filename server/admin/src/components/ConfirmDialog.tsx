@@ -11,9 +11,8 @@ import {
 import { useMutation } from "@tanstack/react-query";
 import { type FormEvent, type ReactElement, type ReactNode, useState } from "react";
 import { useTranslate } from "react-admin";
+import { MAX_REASON_LENGTH } from "../../../src/modules/boxOffice/limits.ts";
 import { getErrorMessage } from "../api/ApiError.ts";
-
-const MAX_REASON_LENGTH = 500;
 
 export type ConfirmDialogProps = {
   title: string;

@@ -1,9 +1,10 @@
-export const adminLocales = ["ru", "en"] as const;
-export type AdminLocale = (typeof adminLocales)[number];
+import { type LocalizedText, translateText as selectTranslation } from "../../../src/lib/locale.ts";
 
 /** The languages of the content that staff enter for viewers. */
-export const contentLocales = ["kk", "ru", "en"] as const;
-export type LocalizedText = Record<(typeof contentLocales)[number], string>;
+export { locales as contentLocales, type LocalizedText } from "../../../src/lib/locale.ts";
+
+export const adminLocales = ["ru", "en"] as const;
+export type AdminLocale = (typeof adminLocales)[number];
 
 const STORAGE_KEY = "sahna.staff.locale";
 
@@ -18,5 +19,5 @@ export function saveLocale(locale: AdminLocale): void {
 
 /** Returns the text in `locale`, or else the first translation that exists. */
 export function translateText(text: LocalizedText, locale: AdminLocale = getLocale()): string {
-  return text[locale] || text.ru || text.kk || text.en;
+  return selectTranslation(text, locale);
 }

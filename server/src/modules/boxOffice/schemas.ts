@@ -4,6 +4,7 @@ import { checkInResults } from "../../db/schema/checkIns.ts";
 import { pageQuerySchema } from "../../http/pagination.ts";
 import { emailSchema, idSchema, timestampSchema } from "../../http/schemas.ts";
 import { locales } from "../../lib/locale.ts";
+import { MAX_SEAT_COUNT } from "../halls/plan/plannedSeat.ts";
 import {
   failureReasonSchema,
   orderKindSchema,
@@ -12,10 +13,7 @@ import {
   orderStatusSchema,
   ticketStatusSchema,
 } from "../orders/schemas.ts";
-import { MAX_INVITATION_SEAT_COUNT } from "./limits.ts";
-
-const MAX_HALL_SEAT_COUNT = 10_000;
-const MAX_REASON_LENGTH = 500;
+import { MAX_INVITATION_SEAT_COUNT, MAX_REASON_LENGTH } from "./limits.ts";
 
 function createSeatIdsSchema(maxSeatCount: number) {
   return z
@@ -25,7 +23,7 @@ function createSeatIdsSchema(maxSeatCount: number) {
     .overwrite((seatIds) => [...new Set(seatIds)]);
 }
 
-export const seatSelectionSchema = z.object({ seatIds: createSeatIdsSchema(MAX_HALL_SEAT_COUNT) });
+export const seatSelectionSchema = z.object({ seatIds: createSeatIdsSchema(MAX_SEAT_COUNT) });
 
 export const invitationSchema = z.object({
   seatIds: createSeatIdsSchema(MAX_INVITATION_SEAT_COUNT),

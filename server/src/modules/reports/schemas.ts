@@ -4,9 +4,8 @@ import { refundCauses } from "../../db/schema/orders.ts";
 import { pageQuerySchema } from "../../http/pagination.ts";
 import { idSchema, timestampSchema } from "../../http/schemas.ts";
 import { withMessages } from "../../http/validation.ts";
+import { MAX_PERIOD_DAYS } from "./limits.ts";
 import { countDays, type Period } from "./period.ts";
-
-const MAX_PERIOD_DAYS = 366;
 
 const entryTypes = ["payment", "refund"] as const;
 export type EntryType = (typeof entryTypes)[number];

@@ -5,8 +5,7 @@ import { createMessageTextSchema } from "../../http/messageText.ts";
 import { pageQuerySchema } from "../../http/pagination.ts";
 import { idSchema, timestampSchema } from "../../http/schemas.ts";
 import { locales } from "../../lib/locale.ts";
-
-const MAX_MESSAGE_LENGTH = 2000;
+import { MAX_MESSAGE_LENGTH } from "./limits.ts";
 
 const topicSchema = z.enum(supportTopics).meta({ id: "SupportTopic" });
 const statusSchema = z.enum(threadStatuses).meta({ id: "SupportThreadStatus" });

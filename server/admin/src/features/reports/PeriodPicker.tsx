@@ -1,7 +1,8 @@
 import { FormHelperText, Stack, TextField, ToggleButton, ToggleButtonGroup } from "@mui/material";
 import { type ReactElement, useState } from "react";
 import { useTranslate } from "react-admin";
-import { getRecentPeriod, isPeriodValid, MAX_DAY_COUNT, type Period } from "./period.ts";
+import { MAX_PERIOD_DAYS } from "../../../../src/modules/reports/limits.ts";
+import { getRecentPeriod, isPeriodValid, type Period } from "./period.ts";
 
 const PRESET_DAY_COUNTS = [7, 30, 90, 365];
 
@@ -56,7 +57,7 @@ export function PeriodPicker({ initialPeriod, onChange }: Props): ReactElement {
       ))}
       {!isValid && (
         <FormHelperText role="alert" sx={{ m: 0 }} error>
-          {translate("reports.period.invalid", { limit: MAX_DAY_COUNT })}
+          {translate("reports.period.invalid", { limit: MAX_PERIOD_DAYS })}
         </FormHelperText>
       )}
     </Stack>

@@ -1,11 +1,11 @@
 import { addDays, differenceInCalendarDays, formatISO, parseISO } from "date-fns";
 import { formatInTimeZone } from "date-fns-tz";
 import { useState } from "react";
+import { MAX_PERIOD_DAYS } from "../../../../src/modules/reports/limits.ts";
 import { formatLocalTime } from "../../lib/formatTime.ts";
 
 const ACCOUNTING_UTC_OFFSET = "+05:00";
 const DEFAULT_DAY_COUNT = 30;
-export const MAX_DAY_COUNT = 366;
 
 /** Days in Kazakhstan's time as `2027-03-01`, both included. */
 export type Period = { from: string; to: string };
@@ -17,7 +17,7 @@ export function getRecentPeriod(dayCount: number): Period {
 
 export function isPeriodValid({ from, to }: Period): boolean {
   const dayCount = differenceInCalendarDays(parseISO(to), parseISO(from)) + 1;
-  return dayCount >= 1 && dayCount <= MAX_DAY_COUNT;
+  return dayCount >= 1 && dayCount <= MAX_PERIOD_DAYS;
 }
 
 export function formatDate(date: string, pattern: string): string {

@@ -3,11 +3,10 @@ import { useMutation } from "@tanstack/react-query";
 import { type FormEvent, type ReactElement, useState } from "react";
 import { useNotify, useRefresh, useTranslate } from "react-admin";
 import { v4 as createUuid } from "uuid";
+import { MAX_MESSAGE_LENGTH } from "../../../../src/modules/support/limits.ts";
 import { answerSupportThread } from "../../api/generated/sdk.gen.ts";
 import type { SupportMessageInput } from "../../api/generated/types.gen.ts";
 import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard.tsx";
-
-const MAX_REPLY_LENGTH = 2000;
 
 /** The id changes only with the text, so a retry cannot send the same reply twice. */
 function createDraft(text: string): SupportMessageInput {
@@ -40,8 +39,8 @@ export function ReplyForm({ threadId }: { threadId: string }): ReactElement {
         multiline
         minRows={3}
         label={translate("support.reply.label")}
-        helperText={`${translate("support.reply.hint")} ${length}/${MAX_REPLY_LENGTH}`}
-        error={length > MAX_REPLY_LENGTH}
+        helperText={`${translate("support.reply.hint")} ${length}/${MAX_MESSAGE_LENGTH}`}
+        error={length > MAX_MESSAGE_LENGTH}
         disabled={reply.isPending}
         value={draft.text}
         onChange={(event) => setDraft(createDraft(event.target.value))}
@@ -51,7 +50,7 @@ export function ReplyForm({ threadId }: { threadId: string }): ReactElement {
         type="submit"
         variant="contained"
         loading={reply.isPending}
-        disabled={length === 0 || length > MAX_REPLY_LENGTH}
+        disabled={length === 0 || length > MAX_MESSAGE_LENGTH}
         sx={{ alignSelf: "end" }}
       >
         {translate("support.reply.send")}

@@ -1,0 +1,3 @@
+// The admin imports this file, so it must not use Node APIs.
+
+export const MAX_PERIOD_DAYS = 366;
