@@ -3,6 +3,7 @@ import { withEntitlementsPlist } from "expo/config-plugins";
 
 const APPLICATION_ID = "kz.sahna.app";
 const IMAGE_DIRECTORY = "./src/assets/images";
+const ICON_BACKGROUND_COLOR = "#2A0B30";
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const linkHost = apiUrl ? new URL(apiUrl).hostname : undefined;
@@ -48,7 +49,9 @@ const config: ExpoConfig = {
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: `${IMAGE_DIRECTORY}/adaptive-icon.png`,
-      backgroundColor: "#2A0B30",
+      // A themed icon uses only the alpha channel.
+      monochromeImage: `${IMAGE_DIRECTORY}/adaptive-icon.png`,
+      backgroundColor: ICON_BACKGROUND_COLOR,
     },
     intentFilters: linkHost
       ? [
@@ -61,6 +64,7 @@ const config: ExpoConfig = {
         ]
       : [],
     blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
       "android.permission.READ_CALENDAR",
       "android.permission.WRITE_CALENDAR",
       "android.permission.READ_EXTERNAL_STORAGE",
@@ -72,7 +76,11 @@ const config: ExpoConfig = {
   plugins: [
     [
       "expo-splash-screen",
-      { image: `${IMAGE_DIRECTORY}/splash-icon.png`, imageWidth: 160, backgroundColor: "#2A0B30" },
+      {
+        image: `${IMAGE_DIRECTORY}/splash-icon.png`,
+        imageWidth: 160,
+        backgroundColor: ICON_BACKGROUND_COLOR,
+      },
     ],
     ["expo-localization", { supportedLocales: ["kk", "ru", "en"] }],
     ["expo-secure-store", { faceIDPermission: false }],

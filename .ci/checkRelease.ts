@@ -2,22 +2,30 @@
 // Usage: tsx .ci/checkRelease.ts <output directory>
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
-import { readdirSync, readFileSync, statSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync, statSync } from "node:fs";
 import path from "node:path";
+import { AndroidConfig } from "expo/config-plugins";
 
 const LINK_HOST = "sahna.example";
 const MAX_BUNDLE_BYTES = 5_000_000;
-const EXPECTED_ANDROID_PERMISSIONS = ["android.permission.INTERNET", "android.permission.VIBRATE"];
+const EXPECTED_ANDROID_PERMISSIONS = [
+  "android.permission.ACCESS_NETWORK_STATE",
+  "android.permission.INTERNET",
+  "android.permission.POST_NOTIFICATIONS",
+  // Restores scheduled reminders after a reboot.
+  "android.permission.RECEIVE_BOOT_COMPLETED",
+  "android.permission.VIBRATE",
+];
 // expo-dev-client adds this key and removes it from a release build.
 const EXPECTED_IOS_USAGE_KEYS = ["NSLocalNetworkUsageDescription"];
 
-type ManifestElement = { $: Record<string, string> };
+type Manifest = AndroidConfig.Manifest.AndroidManifest;
 
 type IntrospectedConfig = {
   android: { intentFilters: { data: { host: string; pathPrefix: string }[] }[] };
   _internal: {
     modResults: {
-      android: { manifest: { manifest: { "uses-permission": ManifestElement[] } } };
+      android: { manifest: Manifest };
       ios: { infoPlist: Record<string, unknown>; entitlements: Record<string, unknown> };
     };
   };
@@ -31,16 +39,32 @@ function runExpo(...args: string[]): string {
   });
 }
 
-function checkNativeConfig(): void {
+/** Gradle merges these into the app's manifest, which introspection does not show. */
+function readLibraryManifests(): Promise<Manifest[]> {
+  const { packages } = JSON.parse(readFileSync("package-lock.json", "utf8"));
+  const manifestPaths = Object.keys(packages)
+    .map((packagePath) => path.join(packagePath, "android/src/main/AndroidManifest.xml"))
+    .filter(existsSync);
+  return Promise.all(manifestPaths.map(AndroidConfig.Manifest.readAndroidManifestAsync));
+}
+
+function listMergedPermissions(manifests: Manifest[]): string[] {
+  const permissions = manifests.flatMap(({ manifest }) => manifest["uses-permission"] ?? []);
+  const names = new Set(permissions.map(({ $ }) => $["android:name"]));
+  for (const { $ } of permissions) {
+    if ($["tools:node"] === "remove") names.delete($["android:name"]);
+  }
+  return [...names].sort();
+}
+
+async function checkNativeConfig(): Promise<void> {
   const config: IntrospectedConfig = JSON.parse(
     runExpo("config", "--type", "introspect", "--json"),
   );
   const { android, ios } = config._internal.modResults;
 
-  const androidPermissions = android.manifest.manifest["uses-permission"]
-    .filter((element) => element.$["tools:node"] !== "remove")
-    .map((element) => element.$["android:name"]);
-  assert.deepEqual(androidPermissions.sort(), EXPECTED_ANDROID_PERMISSIONS);
+  const manifests = [android.manifest, ...(await readLibraryManifests())];
+  assert.deepEqual(listMergedPermissions(manifests), EXPECTED_ANDROID_PERMISSIONS);
   assert.deepEqual(
     config.android.intentFilters.flatMap((filter) => filter.data),
     [{ scheme: "https", host: LINK_HOST, pathPrefix: "/playbill/" }],
@@ -79,20 +103,22 @@ function checkBundle(outputDirectory: string, platform: string): void {
   console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of Hermes bytecode, nothing from dev/.`);
 }
 
-const outputDirectory = process.argv[2];
-assert(outputDirectory, "Missing argument: output directory");
+async function checkRelease(outputDirectory: string | undefined): Promise<void> {
+  assert(outputDirectory, "Missing argument: output directory");
+  await checkNativeConfig();
+  runExpo(
+    "export",
+    "-p",
+    "android",
+    "-p",
+    "ios",
+    "--source-maps",
+    "--clear",
+    "--output-dir",
+    outputDirectory,
+  );
+  checkBundle(outputDirectory, "android");
+  checkBundle(outputDirectory, "ios");
+}
 
-checkNativeConfig();
-runExpo(
-  "export",
-  "-p",
-  "android",
-  "-p",
-  "ios",
-  "--source-maps",
-  "--clear",
-  "--output-dir",
-  outputDirectory,
-);
-checkBundle(outputDirectory, "android");
-checkBundle(outputDirectory, "ios");
+void checkRelease(process.argv[2]);
