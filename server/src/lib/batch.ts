@@ -1,13 +1,15 @@
 import { setImmediate as waitForNextTurn } from "node:timers/promises";
 
 const MAX_BATCH_SIZE = 100;
+// With two, this process works on one batch while MySQL works on the other.
+const MAX_RUNNING_BATCH_COUNT = 2;
 
 export type Batch<Input> = [Input, ...Input[]];
 
 type BatchDefinition<Scope, Input, Output> = {
   /** Only calls with the same group key share a batch. Groups do not wait for each other. */
   getGroupKey?(input: Input): string;
-  /** Calls with the same exclusive key go into separate batches, in order. */
+  /** Calls with the same exclusive key go into separate batches, which may run concurrently. */
   getExclusiveKey?(input: Input): string;
   /**
    * Returns an output or an error for each input, in order. After it throws, it runs again for
@@ -22,26 +24,26 @@ type Call<Input, Output> = {
   reject(error: unknown): void;
 };
 
+type Queue<Input, Output> = { calls: Set<Call<Input, Output>>; workerCount: number };
+
 /**
  * Returns a function whose concurrent calls on one `scope` share a call of `run`: those that arrive
- * while a batch runs form the next one. A call on an idle queue starts in the same turn of the
- * event loop.
+ * while earlier batches run form the next one. A call on an idle queue waits for no timer.
  */
 export function defineBatch<Scope extends object, Input, Output>({
   getGroupKey,
   getExclusiveKey,
   run,
 }: BatchDefinition<Scope, Input, Output>): (scope: Scope, input: Input) => Promise<Output> {
-  type Queue = Set<Call<Input, Output>>;
-  const queuesByScope = new WeakMap<Scope, Map<string, Queue>>();
+  const queuesByScope = new WeakMap<Scope, Map<string, Queue<Input, Output>>>();
 
-  function takeCalls(queue: Queue): Call<Input, Output>[] {
+  function takeCalls({ calls }: Queue<Input, Output>): Call<Input, Output>[] {
     const callByKey = new Map<unknown, Call<Input, Output>>();
-    for (const call of queue) {
+    for (const call of calls) {
       const key = getExclusiveKey?.(call.input) ?? call;
       if (callByKey.has(key)) continue;
       callByKey.set(key, call);
-      queue.delete(call);
+      calls.delete(call);
       if (callByKey.size === MAX_BATCH_SIZE) break;
     }
     return [...callByKey.values()];
@@ -61,22 +63,28 @@ export function defineBatch<Scope extends object, Input, Output>({
     }
   }
 
-  async function drainQueue(scope: Scope, queues: Map<string, Queue>, key: string): Promise<void> {
-    const queue: Queue = new Set();
-    queues.set(key, queue);
-    do {
-      await waitForNextTurn();
-      await runCalls(scope, takeCalls(queue));
-    } while (queue.size > 0);
-    queues.delete(key);
+  async function drainQueue(
+    scope: Scope,
+    queue: Queue<Input, Output>,
+    onIdle: () => void,
+  ): Promise<void> {
+    queue.workerCount++;
+    // The other requests that are ready on the sockets join the first batch.
+    await waitForNextTurn();
+    while (queue.calls.size > 0) await runCalls(scope, takeCalls(queue));
+    if (--queue.workerCount === 0) onIdle();
   }
 
   return (scope, input) => {
-    const queues = queuesByScope.get(scope) ?? new Map<string, Queue>();
+    const queues = queuesByScope.get(scope) ?? new Map<string, Queue<Input, Output>>();
     queuesByScope.set(scope, queues);
     const groupKey = getGroupKey?.(input) ?? "";
-    if (!queues.has(groupKey)) void drainQueue(scope, queues, groupKey);
-    return new Promise((resolve, reject) => queues.get(groupKey)?.add({ input, resolve, reject }));
+    const queue = queues.get(groupKey) ?? { calls: new Set(), workerCount: 0 };
+    queues.set(groupKey, queue);
+
+    if (queue.workerCount < MAX_RUNNING_BATCH_COUNT)
+      void drainQueue(scope, queue, () => queues.delete(groupKey));
+    return new Promise((resolve, reject) => queue.calls.add({ input, resolve, reject }));
   };
 }
 

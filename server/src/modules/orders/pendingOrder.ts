@@ -40,7 +40,7 @@ type CheckoutState = {
 const selectPendingOrders = defineStatement((db) =>
   db
     .select({ order: orders, payment: payments })
-    .from(orders)
+    .from(orders, { forceIndex: "orders_user" })
     .leftJoin(payments, eq(payments.orderId, orders.id))
     .where(
       and(

@@ -22,7 +22,8 @@ const selectTicketsForShow = defineStatement((db) =>
       kind: orders.kind,
       cityId: performances.cityId,
     })
-    .from(orders)
+    // MySQL would otherwise read every order of a performance that is selling fast.
+    .from(orders, { forceIndex: "orders_user" })
     .innerJoin(performances, eq(performances.id, orders.performanceId))
     .innerJoin(tickets, eq(tickets.orderId, orders.id))
     .where(
