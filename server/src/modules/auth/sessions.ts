@@ -4,9 +4,9 @@ import type { AppContext } from "../../context.ts";
 import type { Queryable } from "../../db/client.ts";
 import { sessions, staffSessions } from "../../db/schema/auth.ts";
 import { staffMembers } from "../../db/schema/staff.ts";
-import { defineStatement, matchAnyOf } from "../../db/statement.ts";
+import { defineLookup } from "../../db/lookup.ts";
+import { matchAnyOf } from "../../db/statement.ts";
 import type { Staff, Viewer } from "../../http/defineRoute.ts";
-import { defineBatch } from "../../lib/batch.ts";
 import { DAY_MS, HOUR_MS } from "../../lib/clock.ts";
 import { createId } from "../../lib/ids.ts";
 import { signToken } from "./tokens.ts";
@@ -16,21 +16,25 @@ const STAFF_SESSION_DURATION_MS = 12 * HOUR_MS;
 
 type SessionContext = Pick<AppContext, "db" | "clock" | "config">;
 
-const selectViewerSessions = defineStatement((db) =>
-  db
-    .select({ userId: sessions.userId, sessionId: sessions.id })
-    .from(sessions)
-    .where(matchAnyOf(sessions.id, "sessionIds"))
-    .prepare(),
+const lookUpViewerSession = defineLookup(
+  (db) =>
+    db
+      .select({ userId: sessions.userId, sessionId: sessions.id })
+      .from(sessions)
+      .where(matchAnyOf(sessions.id, "keys"))
+      .prepare(),
+  (row) => row.sessionId,
 );
 
-const selectStaffSessions = defineStatement((db) =>
-  db
-    .select({ id: staffMembers.id, role: staffMembers.role, sessionId: staffSessions.id })
-    .from(staffSessions)
-    .innerJoin(staffMembers, eq(staffMembers.id, staffSessions.staffId))
-    .where(and(matchAnyOf(staffSessions.id, "sessionIds"), eq(staffMembers.isActive, true)))
-    .prepare(),
+const lookUpStaffSession = defineLookup(
+  (db) =>
+    db
+      .select({ id: staffMembers.id, role: staffMembers.role, sessionId: staffSessions.id })
+      .from(staffSessions)
+      .innerJoin(staffMembers, eq(staffMembers.id, staffSessions.staffId))
+      .where(and(matchAnyOf(staffSessions.id, "keys"), eq(staffMembers.isActive, true)))
+      .prepare(),
+  (row) => row.sessionId,
 );
 
 /** Returns the new session's token. */
@@ -55,19 +59,21 @@ export async function createStaffSession(
   return signToken(context, { audience: "staff", subjectId: staffId, sessionId: id, expiresAt });
 }
 
-export const findViewerSession = defineBatch<Queryable, string, Viewer | undefined>({
-  async run(db, sessionIds) {
-    const rows = await selectViewerSessions(db).execute({ sessionIds });
-    return sessionIds.map((sessionId) => rows.find((row) => row.sessionId === sessionId));
-  },
-});
+export async function findViewerSession(
+  db: Queryable,
+  sessionId: string,
+): Promise<Viewer | undefined> {
+  const [viewer] = await lookUpViewerSession(db, sessionId);
+  return viewer;
+}
 
-export const findStaffSession = defineBatch<Queryable, string, Staff | undefined>({
-  async run(db, sessionIds) {
-    const rows = await selectStaffSessions(db).execute({ sessionIds });
-    return sessionIds.map((sessionId) => rows.find((row) => row.sessionId === sessionId));
-  },
-});
+export async function findStaffSession(
+  db: Queryable,
+  sessionId: string,
+): Promise<Staff | undefined> {
+  const [staff] = await lookUpStaffSession(db, sessionId);
+  return staff;
+}
 
 export async function deleteViewerSession(db: Queryable, sessionId: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.id, sessionId));

@@ -1,25 +1,29 @@
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { PaymentResult } from "../../adapters/paymentGateway.ts";
 import type { AppContext } from "../../context.ts";
+import { defineLookup } from "../../db/lookup.ts";
 import { orders, payments } from "../../db/schema/orders.ts";
-import { defineStatement } from "../../db/statement.ts";
+import { matchAnyOf } from "../../db/statement.ts";
 import { runTransaction } from "../../db/transaction.ts";
 import { confirmPayment } from "./confirmPayment.ts";
 import { lockOrder } from "./lockOrder.ts";
 import { changeOrderStatus } from "./orderStatus.ts";
 
-const selectPayment = defineStatement((db) =>
-  db
-    .select({
-      providerPaymentId: payments.providerPaymentId,
-      amountKzt: payments.amountKzt,
-      userId: orders.userId,
-      performanceId: orders.performanceId,
-    })
-    .from(payments)
-    .innerJoin(orders, eq(orders.id, payments.orderId))
-    .where(eq(payments.orderId, sql.placeholder("orderId")))
-    .prepare(),
+const lookUpPayment = defineLookup(
+  (db) =>
+    db
+      .select({
+        orderId: payments.orderId,
+        providerPaymentId: payments.providerPaymentId,
+        amountKzt: payments.amountKzt,
+        userId: orders.userId,
+        performanceId: orders.performanceId,
+      })
+      .from(payments)
+      .innerJoin(orders, eq(orders.id, payments.orderId))
+      .where(matchAnyOf(payments.orderId, "keys"))
+      .prepare(),
+  (row) => row.orderId,
 );
 
 /** Closes the order if it is still pending, so a failure after a success changes nothing. */
@@ -48,7 +52,7 @@ export async function applyPaymentResult(
   result: PaymentResult,
 ): Promise<boolean> {
   const { providerPaymentId, amount, currency, outcome } = result;
-  const [payment] = await selectPayment(context.db).execute({ orderId });
+  const [payment] = await lookUpPayment(context.db, orderId);
   if (
     payment?.providerPaymentId !== providerPaymentId ||
     payment.amountKzt !== amount ||
@@ -60,8 +64,7 @@ export async function applyPaymentResult(
     );
     return false;
   }
-  const { userId, performanceId } = payment;
-  if (outcome === "captured") await confirmPayment(context, { orderId, userId, performanceId });
+  if (outcome === "captured") await confirmPayment(context, payment);
   else if (outcome !== "pending") await closePendingOrder(context, orderId, outcome);
   return true;
 }

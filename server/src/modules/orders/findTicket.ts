@@ -1,31 +1,27 @@
 import { eq } from "drizzle-orm";
 import type { Queryable } from "../../db/client.ts";
+import { defineLookup } from "../../db/lookup.ts";
 import { orders, replacedTicketCodes, type TicketRow, tickets } from "../../db/schema/orders.ts";
-import { defineStatement, matchAnyOf } from "../../db/statement.ts";
-import { defineBatch } from "../../lib/batch.ts";
+import { matchAnyOf } from "../../db/statement.ts";
 import { parseTicketKeys, type TicketKey } from "./parseTicketKeys.ts";
 
 /** `userId` is null when the account has been deleted. */
 export type TicketMatch = { ticket: TicketRow; userId: string | null; isReplaced: boolean };
 
 function defineTicketLookup(column: TicketKey["column"]) {
-  const selectTickets = defineStatement((db) =>
-    db
-      .select({ ticket: tickets, userId: orders.userId })
-      .from(tickets)
-      .innerJoin(orders, eq(orders.id, tickets.orderId))
-      .where(matchAnyOf(tickets[column], "values"))
-      .prepare(),
+  return defineLookup(
+    (db) =>
+      db
+        .select({ ticket: tickets, userId: orders.userId })
+        .from(tickets)
+        .innerJoin(orders, eq(orders.id, tickets.orderId))
+        .where(matchAnyOf(tickets[column], "keys"))
+        .prepare(),
+    (row) => row.ticket[column],
   );
-  return defineBatch<Queryable, string, Omit<TicketMatch, "isReplaced"> | undefined>({
-    async run(db, values) {
-      const rows = await selectTickets(db).execute({ values });
-      return values.map((value) => rows.find((row) => row.ticket[column] === value));
-    },
-  });
 }
 
-const findTicketBy = {
+const lookUpTicketBy = {
   qrPayload: defineTicketLookup("qrPayload"),
   code: defineTicketLookup("code"),
 };
@@ -34,7 +30,7 @@ const findTicketBy = {
 export async function findTicket(db: Queryable, input: string): Promise<TicketMatch | undefined> {
   const keys = parseTicketKeys(input);
   for (const { column, value } of keys) {
-    const row = await findTicketBy[column](db, value);
+    const [row] = await lookUpTicketBy[column](db, value);
     if (row) return { ...row, isReplaced: false };
   }
   for (const { column, value } of keys) {

@@ -1,6 +1,7 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { AppContext } from "../../context.ts";
 import type { Queryable } from "../../db/client.ts";
+import { defineLookup } from "../../db/lookup.ts";
 import { cities, halls, performances, shows } from "../../db/schema/catalog.ts";
 import {
   type OrderRow,
@@ -9,7 +10,7 @@ import {
   type TicketRow,
   tickets,
 } from "../../db/schema/orders.ts";
-import { defineStatement } from "../../db/statement.ts";
+import { matchAnyOf } from "../../db/statement.ts";
 import { runTransaction, type Transaction } from "../../db/transaction.ts";
 import { ApiError, requireFound } from "../../http/errors.ts";
 import { formatVenueIso } from "../../lib/format.ts";
@@ -24,23 +25,26 @@ import { serializeOrderPerformance } from "./readOrders.ts";
 import type { Ticket } from "./schemas.ts";
 
 // Unordered: with `order by tickets.id`, MySQL may scan the whole table in that order.
-const selectTicketsOfViewer = defineStatement((db) => {
-  const { number, kind, status, totalKzt } = orders;
-  return db
-    .select({
-      ticket: tickets,
-      order: { number, kind, status, totalKzt },
-      ...performanceDetailsColumns,
-    })
-    .from(orders)
-    .innerJoin(tickets, eq(tickets.orderId, orders.id))
-    .innerJoin(performances, eq(performances.id, orders.performanceId))
-    .innerJoin(shows, eq(shows.id, performances.showId))
-    .innerJoin(cities, eq(cities.id, performances.cityId))
-    .innerJoin(halls, eq(halls.id, performances.hallId))
-    .where(eq(orders.userId, sql.placeholder("userId")))
-    .prepare();
-});
+const lookUpTicketsOfViewer = defineLookup(
+  (db) => {
+    const { userId, number, kind, status, totalKzt } = orders;
+    return db
+      .select({
+        ticket: tickets,
+        order: { userId, number, kind, status, totalKzt },
+        ...performanceDetailsColumns,
+      })
+      .from(orders, { forceIndex: "orders_user" })
+      .innerJoin(tickets, eq(tickets.orderId, orders.id))
+      .innerJoin(performances, eq(performances.id, orders.performanceId))
+      .innerJoin(shows, eq(shows.id, performances.showId))
+      .innerJoin(cities, eq(cities.id, performances.cityId))
+      .innerJoin(halls, eq(halls.id, performances.hallId))
+      .where(matchAnyOf(userId, "keys"))
+      .prepare();
+  },
+  (row) => row.order.userId,
+);
 
 export async function issueTickets(
   tx: Transaction,
@@ -73,7 +77,7 @@ export async function listTickets(
   userId: string,
   locale: Locale,
 ): Promise<Ticket[]> {
-  const rows = await selectTicketsOfViewer(db).execute({ userId });
+  const rows = await lookUpTicketsOfViewer(db, userId);
   rows.sort((left, right) => (left.ticket.id < right.ticket.id ? -1 : 1));
   return rows.map(({ ticket, order, ...details }) => ({
     ...ticket,
