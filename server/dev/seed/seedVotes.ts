@@ -9,7 +9,7 @@ import type { SeededViewer } from "./seedAccounts.ts";
 import { pastWinnerShowId } from "./seedAwards.ts";
 import type { SeedContext } from "./seedContext.ts";
 
-export type SeededVote = VoteRow & { createdAt: Date };
+export type SeededVote = Omit<VoteRow, "isFromCheckIn"> & { createdAt: Date };
 
 /** The fraction of viewers who vote Want for a show, whether or not it plays in their city. */
 const wantShares: Partial<Record<ShowId, number>> = {

@@ -12,6 +12,7 @@ import journal from "../../migrations/meta/_journal.json" with { type: "json" };
 import { getLedgerTotals } from "../modules/reports/ledgerTotals.ts";
 import { getHall } from "../modules/halls/hallQueries.ts";
 import { selectVoteSums } from "../modules/votes/voteTotals.ts";
+import { findVote } from "../modules/votes/writeVote.ts";
 import { closeDatabase, createDatabase } from "./client.ts";
 import { migrateDatabase, MIGRATIONS_DIRECTORY } from "./migrate.ts";
 
@@ -47,11 +48,15 @@ const firstReleaseStatements = [
    values ('order', '1', 'performance', 'purchase', '[]', 5000, 'paid', '2027-01-02', '2027-01-02')`,
   `insert into payments (order_id, provider_payment_id, payment_url, amount_kzt, created_at, captured_at)
    values ('order', '1', '', 5000, '2027-01-02', '2027-01-02')`,
+  `insert into profiles (user_id, email, display_name, locale, notify_topics, created_at)
+   values ('viewer', 'viewer@example.kz', '', 'kk', '[]', '2027-01-01')`,
+  `insert into votes (user_id, show_id, city_id, level, updated_at)
+   values ('viewer', 'show', 'city', 'with_ticket', '2027-01-02')`,
   `insert into vote_totals (show_id, city_id, shard, score, want_count)
    values ('show', 'city', 0, 2, 0), ('show', 'city', 7, 1, 1)`,
 ];
 
-it("reads the halls, payments and vote totals of release 1.0.0 after migrating", async () => {
+it("reads the halls, payments, votes and vote totals of release 1.0.0 after migrating", async () => {
   const db = await createEarlierDatabase(1);
   for (const statement of firstReleaseStatements) await db.$client.query(statement);
 
@@ -60,10 +65,12 @@ it("reads the halls, payments and vote totals of release 1.0.0 after migrating",
   expect({
     hall: await getHall(db, "hall"),
     ledger: await getLedgerTotals(db, { from: "2027-01-01", to: "2027-01-31" }),
+    vote: await findVote(db, { userId: "viewer", showId: "show" }),
     votes: await selectVoteSums(db),
   }).toMatchObject({
     hall: { seatCount: 2, zones: ["A"], performanceCount: 1 },
     ledger: { paymentKzt: 5000 },
+    vote: { level: "with_ticket", isFromCheckIn: false },
     votes: [{ score: 3, wantCount: 1 }],
   });
 });

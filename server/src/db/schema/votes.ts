@@ -1,4 +1,4 @@
-import { index, int, mysqlEnum, mysqlTable, primaryKey } from "drizzle-orm/mysql-core";
+import { boolean, index, int, mysqlEnum, mysqlTable, primaryKey } from "drizzle-orm/mysql-core";
 import { idColumn, instantColumn } from "../columns.ts";
 import { cities, shows } from "./catalog.ts";
 import { ownerColumn } from "./profiles.ts";
@@ -17,6 +17,8 @@ export const votes = mysqlTable(
       .notNull()
       .references(() => cities.id),
     level: mysqlEnum(voteLevels).notNull(),
+    /** The viewer had no vote before the check-in that gave this one its level. */
+    isFromCheckIn: boolean().notNull().default(false),
     updatedAt: instantColumn().notNull(),
   },
   (table) => [

@@ -4,6 +4,7 @@ import { checkInTicket, undoCheckIn } from "../../../test/checkIns.ts";
 import { createTestApp } from "../../../test/createTestApp.ts";
 import { createPerformance, createStaff } from "../../../test/factories.ts";
 import { createPaidOrder } from "../../../test/purchases.ts";
+import { castVote, getVoteTotals, withdrawVote } from "../../../test/votes.ts";
 import { auditEntries } from "../../db/schema/audit.ts";
 import { notifications } from "../../db/schema/notifications.ts";
 
@@ -60,6 +61,40 @@ describe("POST /staff/check-ins/:id/undo", () => {
     await undoCheckIn(app, await checkInTicket(app, tickets[0]));
 
     expect(await getCabinet(app, viewer)).toEqual(expectedCabinet);
+  });
+
+  it("removes the vote and the points that a guest's check-in created", async () => {
+    const app = await createTestApp();
+    const { viewer, tickets } = await createInvitation(app);
+    await undoCheckIn(app, await checkInTicket(app, tickets[0]));
+    expect(await getCabinet(app, viewer)).toEqual({ points: 0, level: undefined, promptCount: 0 });
+  });
+
+  it("takes a guest's removed vote out of the totals", async () => {
+    const app = await createTestApp();
+    const { tickets } = await createInvitation(app);
+    await undoCheckIn(app, await checkInTicket(app, tickets[0]));
+    expect(await getVoteTotals(app)).toEqual([]);
+  });
+
+  it("keeps a vote that the guest cast before the check-in", async () => {
+    const app = await createTestApp();
+    const { viewer, performance, tickets } = await createInvitation(app);
+    await castVote(app, performance, viewer);
+    await undoCheckIn(app, await checkInTicket(app, tickets[0]));
+    expect(await getCabinet(app, viewer)).toMatchObject({ points: 5, level: "want" });
+  });
+
+  it("keeps the points of a vote that the guest withdrew before the check-in", async () => {
+    const app = await createTestApp();
+    const { viewer, performance, tickets } = await createInvitation(app);
+    await castVote(app, performance, viewer);
+    await withdrawVote(app, viewer, performance.showId);
+    app.clock.advance(1000);
+
+    await undoCheckIn(app, await checkInTicket(app, tickets[0]));
+
+    expect(await getCabinet(app, viewer)).toMatchObject({ points: 5, level: undefined });
   });
 
   it("lets the ticket be admitted again", async () => {

@@ -5,7 +5,7 @@ import type { Transaction } from "../../db/transaction.ts";
 import type { PerformanceDetails } from "../catalog/performanceDetails.ts";
 import { createPrompts, deletePrompts } from "../prompts/prompts.ts";
 import { addPoints, removePoints } from "../rewards/points.ts";
-import { updateVoteLevels } from "../votes/voteLevel.ts";
+import { revertAttendedVote, updateVoteLevels } from "../votes/voteLevel.ts";
 
 // Callers hold the viewer's profile lock and have already updated the ticket.
 
@@ -43,5 +43,5 @@ export async function removeAttendance(
     await removePoints(tx, { userId, reason: "attendance", sourceId: performanceId });
   }
   if (usedTickets.length === 0) await deletePrompts(tx, { userId, showId });
-  await updateVoteLevels(tx, { userIds: [userId], showId, createIfMissing: false, now });
+  await revertAttendedVote(tx, { userId, showId, now });
 }

@@ -1,4 +1,4 @@
-import { and, eq, sql, sum } from "drizzle-orm";
+import { and, eq, gte, sql, sum } from "drizzle-orm";
 import type { Queryable } from "../../db/client.ts";
 import { pointsEntries, type PointsReason } from "../../db/schema/rewards.ts";
 import type { Transaction } from "../../db/transaction.ts";
@@ -29,9 +29,10 @@ export async function addPoints(tx: Transaction, ...awards: PointsAward[]): Prom
     .onDuplicateKeyUpdate({ set: { points: sql`points` } });
 }
 
+/** With `since`, keeps an entry that was created before it. */
 export async function removePoints(
   tx: Transaction,
-  { userId, reason, sourceId }: PointsKey,
+  { userId, reason, sourceId, since }: PointsKey & { since?: Date },
 ): Promise<void> {
   await tx
     .delete(pointsEntries)
@@ -40,6 +41,7 @@ export async function removePoints(
         eq(pointsEntries.userId, userId),
         eq(pointsEntries.reason, reason),
         eq(pointsEntries.sourceId, sourceId),
+        since && gte(pointsEntries.createdAt, since),
       ),
     );
 }

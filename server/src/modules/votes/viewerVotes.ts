@@ -37,6 +37,7 @@ export async function castVote(
     showId,
     cityId: derived.cityId ?? cityId,
     level: derived.level,
+    isFromCheckIn: false,
     updatedAt: now,
   };
   await saveVotes(tx, showId, [{ vote, previousVote }]);

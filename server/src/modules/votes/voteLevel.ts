@@ -5,8 +5,17 @@ import { orders, paidOrderStatuses, tickets } from "../../db/schema/orders.ts";
 import type { VoteLevel } from "../../db/schema/votes.ts";
 import { defineStatement, matchAnyOf } from "../../db/statement.ts";
 import type { Transaction } from "../../db/transaction.ts";
-import { listVotesForShow, saveVotes, type VoteChange, WEIGHT_BY_LEVEL } from "./writeVote.ts";
+import { removePoints } from "../rewards/points.ts";
+import {
+  deleteVote,
+  findVote,
+  listVotesForShow,
+  saveVotes,
+  type VoteChange,
+  WEIGHT_BY_LEVEL,
+} from "./writeVote.ts";
 
+type VoteKey = { userId: string; showId: string };
 type Voters = { userIds: string[]; showId: string };
 type VoterTicket = Awaited<ReturnType<typeof listVoterTickets>>[number];
 
@@ -50,10 +59,7 @@ function getDerivedVote(rows: VoterTicket[]): DerivedVote {
   return { level: "want", cityId: null };
 }
 
-export async function deriveVote(
-  db: Queryable,
-  { userId, showId }: { userId: string; showId: string },
-): Promise<DerivedVote> {
+export async function deriveVote(db: Queryable, { userId, showId }: VoteKey): Promise<DerivedVote> {
   return getDerivedVote(await listVoterTickets(db, { userIds: [userId], showId }));
 }
 
@@ -81,8 +87,26 @@ export async function updateVoteLevels(
     const isDowngrade =
       previousVote && WEIGHT_BY_LEVEL[level] < WEIGHT_BY_LEVEL[previousVote.level];
     const cityId = isDowngrade ? previousVote.cityId : ticketCityId;
-    if (cityId)
-      changes.push({ vote: { userId, showId, cityId, level, updatedAt: now }, previousVote });
+    if (!cityId) continue;
+    const isFromCheckIn = !previousVote && level === "attended";
+    const vote = { userId, showId, cityId, level, isFromCheckIn, updatedAt: now };
+    changes.push({ vote, previousVote });
   }
   await saveVotes(tx, showId, changes);
+}
+
+/** After an undone check-in, lowers the vote, or removes one that only a guest's check-in created. */
+export async function revertAttendedVote(
+  tx: Transaction,
+  { now, ...key }: VoteKey & { now: Date },
+): Promise<void> {
+  const { userId, showId } = key;
+  const vote = await findVote(tx, key);
+  if (vote?.isFromCheckIn && (await deriveVote(tx, key)).level === "want") {
+    await deleteVote(tx, vote);
+    // The points of an earlier, withdrawn vote stay.
+    await removePoints(tx, { userId, reason: "vote", sourceId: showId, since: vote.updatedAt });
+  } else {
+    await updateVoteLevels(tx, { userIds: [userId], showId, createIfMissing: false, now });
+  }
 }

@@ -113,6 +113,7 @@ export async function saveVotes(
       set: {
         cityId: sql`values(${votes.cityId})`,
         level: sql`values(${votes.level})`,
+        isFromCheckIn: sql`values(${votes.isFromCheckIn})`,
         updatedAt: sql`values(${votes.updatedAt})`,
       },
     });

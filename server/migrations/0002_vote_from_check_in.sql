@@ -1,0 +1,1 @@
+ALTER TABLE `votes` ADD `is_from_check_in` boolean DEFAULT false NOT NULL;
