@@ -30,7 +30,10 @@ export async function listen(
   app: Express,
   { port, host }: { port: number; host?: string },
 ): Promise<Listener> {
-  const server = createServer({ ...createMessageClasses(app), keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const server = createServer(
+    { ...createMessageClasses(app), keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    app,
+  );
   await once(server.listen({ port, host, backlog: CONNECTION_BACKLOG }), "listening");
   return {
     port: (server.address() as AddressInfo).port,
