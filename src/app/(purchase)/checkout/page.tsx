@@ -7,9 +7,9 @@ import Card from "@/components/Card";
 import EmptyState from "@/components/EmptyState";
 import IconRow from "@/components/IconRow";
 import OfflineBanner from "@/components/OfflineBanner";
+import PurchaseProgress from "@/components/PurchaseProgress";
 import Screen from "@/components/Screen";
 import Skeleton from "@/components/Skeleton";
-import StepIndicator from "@/components/StepIndicator";
 import StickyAction from "@/components/StickyAction";
 import { radii } from "@/constants/layout";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -81,7 +81,7 @@ export default function CheckoutPage({
         </StickyAction>
       }
     >
-      <StepIndicator currentStep="review" />
+      <PurchaseProgress currentStep="review" />
       <OfflineBanner />
       {isHoldUnusable(error) ? (
         <Banner tone="error" message={getErrorMessage(error)} />

@@ -2,8 +2,8 @@ import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import EmptyState from "@/components/EmptyState";
+import PurchaseProgress from "@/components/PurchaseProgress";
 import Screen from "@/components/Screen";
-import StepIndicator from "@/components/StepIndicator";
 import Text from "@/components/Text";
 import { SCREEN_PADDING, spacing } from "@/constants/layout";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -51,7 +51,7 @@ export default function HostedPage({ order, onClose }: Props): ReactElement {
   return (
     <Screen isScrollable={false}>
       <View style={styles.steps}>
-        <StepIndicator currentStep="payment" />
+        <PurchaseProgress currentStep="payment" />
       </View>
       <View style={styles.page}>
         <PaymentView

@@ -8,8 +8,8 @@ import BottomSheet from "@/components/BottomSheet";
 import Card from "@/components/Card";
 import ChipRow from "@/components/ChipRow";
 import IconButton from "@/components/IconButton";
+import PurchaseProgress from "@/components/PurchaseProgress";
 import Screen from "@/components/Screen";
-import StepIndicator from "@/components/StepIndicator";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, spacing } from "@/constants/layout";
@@ -97,7 +97,7 @@ export default function SeatPicker({ performance, hall, seatStates, banner }: Pr
       contentStyle={styles.content}
       footer={<SelectionBar selection={selection} offer={offer} holdRequest={holdRequest} />}
     >
-      {showsSteps && <StepIndicator currentStep="seats" />}
+      {showsSteps && <PurchaseProgress currentStep="seats" />}
       {banner}
       {orderBeingChecked && (
         <Banner

@@ -12,7 +12,7 @@ const STEPS = ["seats", "review", "payment"] as const;
 
 type Props = { currentStep: (typeof STEPS)[number] };
 
-export default function StepIndicator({ currentStep }: Props): ReactElement {
+export default function PurchaseProgress({ currentStep }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const currentIndex = STEPS.indexOf(currentStep);
