@@ -4,8 +4,8 @@ import onHeaders from "on-headers";
 import { z } from "zod";
 import { createApp } from "../src/app.ts";
 import type { AppContext } from "../src/context.ts";
-import { runBackgroundWork } from "../src/jobs/scheduler.ts";
 import type { FakeClock } from "./fakeClock.ts";
+import { runBackgroundWork } from "./runBackgroundWork.ts";
 
 export type DevContext = AppContext & { clock: FakeClock };
 

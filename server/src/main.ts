@@ -5,7 +5,7 @@ import { runCommand } from "./commands/runCommand.ts";
 import { loadConfig } from "./config.ts";
 import { closeDatabase, createDatabase } from "./db/client.ts";
 import { migrateDatabase } from "./db/migrate.ts";
-import { listen } from "./http/listen.ts";
+import { startListener } from "./http/startListener.ts";
 import { createMetricsApp } from "./http/metricsApp.ts";
 import { startScheduler } from "./jobs/scheduler.ts";
 import { SECOND_MS, systemClock } from "./lib/clock.ts";
@@ -22,11 +22,11 @@ await runCommand(async () => {
   const { mailer, paymentGateway } = createAdapters(config, logger);
   const context = { db, clock: systemClock, mailer, paymentGateway, logger, config };
 
-  const listener = await listen(createApp(context), { port: config.PORT });
+  const listener = await startListener(createApp(context), { port: config.PORT });
   const metricsListener =
     config.METRICS_PORT === undefined
       ? undefined
-      : await listen(createMetricsApp(db), {
+      : await startListener(createMetricsApp(db), {
           port: config.METRICS_PORT,
           host: config.METRICS_HOST,
         });

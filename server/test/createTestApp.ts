@@ -2,13 +2,13 @@ import supertest from "supertest";
 import { onTestFinished } from "vitest";
 import { createFakeClock } from "../dev/fakeClock.ts";
 import { startFakeFreedomPay } from "../dev/freedomPay/startFakeFreedomPay.ts";
+import { runBackgroundWork } from "../dev/runBackgroundWork.ts";
 import { LOOPBACK_HOST, startHttpServer } from "../dev/startHttpServer.ts";
 import { createAdapters } from "../src/adapters/createAdapters.ts";
 import type { EmailMessage } from "../src/adapters/mailer.ts";
 import { createApp } from "../src/app.ts";
 import { loadConfig } from "../src/config.ts";
 import type { AppContext } from "../src/context.ts";
-import { runBackgroundWork } from "../src/jobs/scheduler.ts";
 import { createLogger } from "../src/lib/logger.ts";
 import { createTestDatabase, getTestDatabaseUrl } from "./testDatabase.ts";
 

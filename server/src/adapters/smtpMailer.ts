@@ -7,7 +7,7 @@ export type SmtpMailer = Mailer & { close(): void };
 type SmtpFailure = { code?: string; responseCode?: number };
 
 /** Safe to log: nodemailer's own errors quote the recipient's address. */
-export class MailerError extends Error {
+class MailerError extends Error {
   override name = "MailerError";
   readonly code: string | undefined;
   readonly responseCode: number | undefined;

@@ -6,7 +6,7 @@ import { ApiError, commonErrors } from "./errors.ts";
 
 type Caller = { viewer?: Viewer | null; staff?: Staff };
 
-async function authenticate(
+async function authenticateCaller(
   context: AppContext,
   authorization: string | undefined,
 ): Promise<Caller> {
@@ -19,13 +19,13 @@ async function authenticate(
 }
 
 /** Returns the caller, or throws 401 without a live session and 403 for another kind of account. */
-export async function authorize(
+export async function authorizeCaller(
   context: AppContext,
   access: Access,
   authorization: string | undefined,
 ): Promise<Caller> {
   if (access === "public") return {};
-  const { viewer, staff } = await authenticate(context, authorization);
+  const { viewer, staff } = await authenticateCaller(context, authorization);
   if (access === "optionalViewer") return { viewer: viewer ?? null };
   if (!viewer && !staff) throw new ApiError(commonErrors.unauthorized);
   const isAllowed = access === "viewer" ? viewer : staff && access.includes(staff.role);

@@ -3,7 +3,7 @@ import { pipeline } from "node:stream/promises";
 import compression from "compression";
 import type { Express, Request, RequestHandler, Response } from "express";
 import type { AppContext } from "../context.ts";
-import { authorize } from "./authorize.ts";
+import { authorizeCaller } from "./authorize.ts";
 import { createBodyParser } from "./bodyParsers.ts";
 import { type ConcurrencyLimit, createConcurrencyLimit } from "./concurrencyLimit.ts";
 import type { RawResponse, Route } from "./defineRoute.ts";
@@ -82,7 +82,7 @@ function createHandler(
 
   return async (request, response) => {
     const caller = await limitConcurrency(() =>
-      authorize(context, route.access, request.headers.authorization),
+      authorizeCaller(context, route.access, request.headers.authorization),
     );
     // Outside the limit, so that slow uploads cannot use it up.
     await parseBody?.(request, response);

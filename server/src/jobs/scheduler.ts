@@ -42,9 +42,3 @@ export function startScheduler(context: AppContext): Scheduler {
     },
   };
 }
-
-/** Runs every periodic task once and then the due jobs, as the timers would after time passes. */
-export async function runBackgroundWork(context: AppContext): Promise<void> {
-  for (const task of periodicTasks) await task.run(context);
-  await runDueJobs(context);
-}

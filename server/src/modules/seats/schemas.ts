@@ -2,7 +2,7 @@ import { z } from "zod";
 import { idSchema, timestampSchema } from "../../http/schemas.ts";
 import { withMessages } from "../../http/validation.ts";
 
-export const MAX_SEATS_PER_ORDER = 6;
+const MAX_SEATS_PER_ORDER = 6;
 
 export const seatStateSchema = z
   .object({

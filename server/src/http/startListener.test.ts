@@ -1,6 +1,6 @@
 import express from "express";
 import { expect, it, onTestFinished } from "vitest";
-import { listen } from "./listen.ts";
+import { startListener } from "./startListener.ts";
 
 it("gives a handler Express's request and response methods and the app's settings", async () => {
   const app = express()
@@ -8,7 +8,7 @@ it("gives a handler Express's request and response methods and the app's setting
     .get("/", (request, response) => {
       response.status(201).json({ ip: request.ip });
     });
-  const { port, close } = await listen(app, { port: 0, host: "127.0.0.1" });
+  const { port, close } = await startListener(app, { port: 0, host: "127.0.0.1" });
   onTestFinished(close);
 
   const response = await fetch(`http://127.0.0.1:${port}`, {

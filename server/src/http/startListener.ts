@@ -26,7 +26,7 @@ function createMessageClasses(app: Express): ServerOptions {
   return { IncomingMessage: AppRequest, ServerResponse: AppResponse as typeof ServerResponse };
 }
 
-export async function listen(
+export async function startListener(
   app: Express,
   { port, host }: { port: number; host?: string },
 ): Promise<Listener> {
