@@ -17,6 +17,9 @@ handlebars.registerHelper(
     new handlebars.SafeString(handlebars.escapeExpression(text).replace(/\r?\n/g, "<br>")),
 );
 
+// Lets a seat line wrap between its parts, never between "seat" and the number.
+handlebars.registerHelper("splitAfterCommas", (text: string) => text.split(/(?<=,) /));
+
 const blockTemplates: Record<EmailBlock["type"], string> = {
   paragraph: `{{preserveLineBreaks text}}`,
   note: `<div style="font-size:13px;line-height:19px;color:#5B6577">{{preserveLineBreaks text}}</div>`,
@@ -25,19 +28,19 @@ const blockTemplates: Record<EmailBlock["type"], string> = {
       <td align="center" bgcolor="#FFF3DF" style="padding:20px 8px;border-radius:12px;${CODE_FONT};font-size:34px;line-height:40px;font-weight:700;letter-spacing:8px;color:#111827">{{code}}</td>
     </tr></table>`,
   details: `
-    <${TABLE} width="100%" style="border-bottom:1px solid #E4E7EC;font-size:15px;line-height:21px">
-      {{#each rows}}<tr>
-        <td valign="top" style="padding:10px 16px 10px 0;border-top:1px solid #E4E7EC;color:#5B6577;word-break:normal">{{label}}</td>
-        <td valign="top" align="right" style="padding:10px 0;border-top:1px solid #E4E7EC;font-weight:600;color:#111827">{{value}}</td>
-      </tr>{{/each}}
-    </table>`,
+    <${TABLE} width="100%" bgcolor="#F7F8FB" style="border-radius:12px"><tr><td style="padding:4px 16px 16px">
+      {{#each rows}}
+      <div style="padding-top:12px;font-size:13px;line-height:19px;color:#5B6577">{{label}}</div>
+      <div style="font-size:15px;line-height:21px;font-weight:600;color:#111827">{{value}}</div>
+      {{/each}}
+    </td></tr></table>`,
   button: `
     <${TABLE} width="100%"><tr><td align="center" bgcolor="#0B66D0" style="border-radius:12px">
       <a href="{{url}}" style="display:block;padding:14px 20px;font-weight:700;color:#FFFFFF;text-decoration:none">{{label}}</a>
     </td></tr></table>`,
   ticket: `
     <${TABLE} width="100%" style="border:1px solid #E4E7EC;border-radius:16px;border-collapse:separate">
-      <tr><td align="center" bgcolor="#FFF3DF" style="padding:14px 16px;border-radius:15px 15px 0 0;border-bottom:2px dashed #F59E0B;font-size:17px;font-weight:700;color:#111827">{{seatLine}}</td></tr>
+      <tr><td align="center" bgcolor="#FFF3DF" style="padding:14px 16px;border-radius:15px 15px 0 0;border-bottom:2px dashed #F59E0B;font-size:17px;font-weight:700;color:#111827">{{#each (splitAfterCommas seatLine)}}<span style="display:inline-block">{{this}}</span> {{/each}}</td></tr>
       <tr><td align="center" style="padding:16px 0 4px"><img src="cid:{{qrCid}}" alt="QR {{shortCode}}" width="200" height="200" style="display:block;border:0"></td></tr>
       <tr><td align="center" style="padding:4px 16px 18px;${CODE_FONT};font-size:17px;font-weight:700;letter-spacing:2px;color:#111827">{{shortCode}}</td></tr>
     </table>`,

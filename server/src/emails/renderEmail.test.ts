@@ -58,3 +58,9 @@ it("references a ticket's QR image by cid", () => {
 
   expect(renderBlocks([ticket]).html).toContain('src="cid:qr-1"');
 });
+
+it("keeps a seat's number on the line of its label", () => {
+  const ticket = { type: "ticket", qrCid: "qr-1", seatLine: "Row 6, seat 12", shortCode: "K7M4" };
+
+  expect(renderBlocks([ticket]).html).toContain('inline-block">seat 12</span>');
+});
