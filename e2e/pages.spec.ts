@@ -22,6 +22,18 @@ test("loads every resource from the server's own host", async ({ page, server })
   expect([...results]).toEqual([`${server.apiUrl} 200`]);
 });
 
+test("keeps the longest title word whole on a small phone", async ({ page, server }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.goto(`${server.apiUrl}/legal/privacy?lang=ru`);
+  await page.waitForFunction(() => document.fonts.status === "loaded");
+
+  const lineCount = await page
+    .getByRole("heading", { name: "Политика конфиденциальности" })
+    .evaluate((title) => title.clientHeight / parseFloat(getComputedStyle(title).lineHeight));
+
+  expect(Math.round(lineCount)).toBe(2);
+});
+
 test("keeps the chosen language when following a link", async ({ page, server }) => {
   await page.goto(`${server.apiUrl}/legal/privacy`);
 

@@ -3,6 +3,7 @@ import type { Config } from "../../config.ts";
 import { type Locale, locales, type Translations } from "../../lib/locale.ts";
 import { fontFamilies } from "./fontRoutes.ts";
 import { legalDocumentNames, legalDocuments } from "./legal/legalDocuments.ts";
+import { LOGO_SVG } from "./logo.ts";
 import { stylesheet } from "./stylesheet.ts";
 
 export type Page = {
@@ -21,10 +22,6 @@ const languageLabels: Translations<{ code: string; name: string; switcher: strin
   en: { code: "ENG", name: "English", switcher: "Language" },
 };
 const openGraphLocales: Translations = { kk: "kk_KZ", ru: "ru_RU", en: "en_GB" };
-
-const CURTAIN_PATH =
-  "M498 190C330 198 206 322 206 494V604L268 610C400 540 488 390 498 190ZM206 634L266 642C296 690 312 740 316 786H206Z";
-const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="62 38 900 900" aria-hidden="true"><path d="M0 0H1024V1024H0Z" fill="#2A0B30"/><path d="M512 220L676 786H348Z" fill="#FFE3B3" opacity=".3"/><g fill="#F59E0B"><path d="${CURTAIN_PATH}"/><path d="${CURTAIN_PATH}" transform="matrix(-1 0 0 1 1024 0)"/></g></svg>`;
 
 const renderLayout = Handlebars.compile(`<!doctype html>
 <html lang="{{locale}}">

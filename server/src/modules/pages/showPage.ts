@@ -37,7 +37,7 @@ const renderShow = Handlebars.compile(`
     <li>
       <time datetime="{{startsAt}}"><b>{{day}}</b> {{month}}</time>
       <div>
-        <p><b>{{cityName}}</b> · {{time}}</p>
+        <p class="city"><b>{{cityName}}</b> <span>{{time}}</span></p>
         <p class="caption">{{venueName}}</p>
         <p class="price">{{availability}}</p>
       </div>

@@ -18,8 +18,9 @@ body {
 }
 a { color: var(--link); }
 a:active { opacity: 0.7; }
-h1 { font-size: 1.75rem; font-weight: 800; line-height: 1.2; }
-h2 { font-size: 1.125rem; font-weight: 700; line-height: 1.3; }
+/* The longest Russian title word fits at 320 px, and at 390 px with 200% text. */
+h1 { font-size: clamp(1rem, 8vw, 1.75rem); font-weight: 800; line-height: 1.2; }
+h2 { font-size: clamp(1rem, 6vw, 1.125rem); font-weight: 700; line-height: 1.3; }
 main, .stack { display: flex; flex-direction: column; gap: 12px; min-width: 0; }
 main { flex: 1; }
 header { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 8px; padding: 12px 0; }
@@ -30,7 +31,7 @@ footer a { display: flex; align-items: center; min-height: 44px; text-decoration
 .brand svg { width: 40px; height: 40px; border-radius: 12px; }
 .languages { display: flex; border: 1px solid var(--border); border-radius: 24px; background: var(--surface); }
 .languages a {
-  display: grid; place-items: center; min-width: 48px; min-height: 44px; border-radius: 22px;
+  display: grid; place-items: center; min-width: 3rem; min-height: 44px; border-radius: 22px;
   color: var(--secondary); font-size: 0.8125rem; font-weight: 700; text-decoration: none;
 }
 .languages [aria-current] { background: var(--tint); box-shadow: inset 0 0 0 1px #F59E0B; color: var(--price); }
@@ -53,16 +54,17 @@ footer a { display: flex; align-items: center; min-height: 44px; text-decoration
 .dates li { display: flex; align-items: center; gap: 12px; padding: 12px 0; border-top: 1px solid var(--border); }
 .dates li:last-child { padding-bottom: 0; }
 .dates time {
-  flex: none; min-width: 56px; padding: 8px 4px; border-radius: 12px; background: var(--tint);
+  flex: none; min-width: 3.5rem; padding: 8px 4px; border-radius: 12px; background: var(--tint);
   color: var(--price); font-size: 0.75rem; font-weight: 700; line-height: 1.2; text-align: center; text-transform: uppercase;
 }
 .dates time b { display: block; font-size: 1.375rem; font-weight: 800; }
+.city { display: flex; flex-wrap: wrap; column-gap: 8px; }
 .price { color: var(--price); font-size: 0.875rem; font-weight: 700; }
 .heading { padding: 12px 4px 8px; }
-.prose ul, .prose ol { display: grid; gap: 8px; padding-left: 22px; }
+.prose ul, .prose ol { display: grid; gap: 8px; padding-left: 1.4em; }
 .prose ::marker { color: var(--price); font-weight: 700; }
 .notice { align-items: center; width: 100%; max-width: 400px; margin: auto; padding: 32px 8px; text-align: center; }
-.notice h1 { font-size: 1.5rem; }
+.notice h1 { font-size: clamp(1rem, 8vw, 1.5rem); text-wrap: balance; }
 .notice .actions { margin-top: 12px; }
 .notice svg {
   width: 96px; height: 96px; margin-bottom: 8px; padding: 26px; border-radius: 50%;
