@@ -4,7 +4,13 @@ import type { Ticket } from "@/lib/api/generated/types.gen";
 import type { StaffSession, Viewer } from "./support/accounts";
 import { runWithFakeCamera } from "./support/fakeCamera";
 import { test as baseTest } from "./support/fixtures";
-import { admitAtEntrance, listTickets, openScanner, scanByKeyboard } from "./support/scanner";
+import {
+  admitAtEntrance,
+  listTickets,
+  openScanner,
+  scanByKeyboard,
+  SCANNER_PATH,
+} from "./support/scanner";
 
 type Door = {
   session: StaffSession;
@@ -61,6 +67,16 @@ test("starts the camera after a reload without a network", async ({ adminUrl, do
 
     await expect(page.getByRole("alertdialog", { name: "Admit" })).toContainText("Checked offline");
   });
+});
+
+test("opens at the camera after a choice far down the list", async ({ page, openAdmin }) => {
+  await page.setViewportSize({ width: 320, height: 400 });
+  await openAdmin("scanner", SCANNER_PATH);
+  await page.getByRole("radio").last().check();
+
+  await page.getByRole("button", { name: "Start scanning" }).click();
+
+  await expect(page.getByRole("button", { name: "Turn on the camera" })).toBeInViewport();
 });
 
 test("names the entrance that admitted a used ticket", async ({ page, adminUrl, api, door }) => {

@@ -33,6 +33,8 @@ export function App(): ReactElement {
     saveDoor(nextDoor);
     setDoor(nextDoor);
     setIsChangingDoor(false);
+    // The offset of the long performance list would hide the camera.
+    scrollTo(0, 0);
   }
 
   if (session && door && !isChangingDoor) {
