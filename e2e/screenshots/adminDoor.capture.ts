@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import type { Ticket } from "@/lib/api/generated/types.gen";
-import { findFreeSeatIds, findPerformance, createOrder } from "../support/purchases";
+import { createEmailAddress } from "../support/accounts";
+import { findPerformance } from "../support/purchases";
 import {
   admitAtEntrance,
   listTickets,
@@ -10,71 +11,9 @@ import {
 } from "../support/scanner";
 import { describeAdminVariants, test } from "../support/scenarios";
 
-const OVERDUE_MS = 25 * 60 * 60 * 1000;
-
-test.use({ serverName: "box-office-screenshots" });
+test.use({ serverName: "door-screenshots" });
 
 describeAdminVariants(() => {
-  test("seat map", async ({ page, api, openAdmin, signInViewer, capture }) => {
-    const performance = await findPerformance(api);
-    const session = await openAdmin("box_office", "/box-office");
-    await expect(page.getByRole("row").nth(3)).toBeVisible();
-    await capture("box-office-list");
-
-    const seatIds = await findFreeSeatIds(api, performance);
-    const path = `/staff/performances/${performance.id}`;
-    const token = session?.token;
-    await api.post(`${path}/seats/block`, { token, body: { seatIds: seatIds.slice(0, 8) } });
-    const invitation = { email: "madina.guest@example.kz", seatIds: seatIds.slice(8, 10) };
-    await api.post(`${path}/invitations`, { token, body: invitation });
-    await createOrder(api, { viewer: await signInViewer(), performanceId: performance.id });
-    await openAdmin("box_office", `/box-office/${performance.id}`);
-    await page.getByRole("button", { name: /Invitations|Приглашения/ }).click();
-    await capture("box-office-seat-order");
-
-    await page.getByRole("button", { name: /Blocked|Заблокировано/ }).click();
-    await capture("box-office-selection");
-    await page.getByRole("button", { name: /Invite|Пригласить/ }).click();
-    await capture("box-office-invitation");
-  });
-
-  test("orders", async ({
-    page,
-    api,
-    openAdmin,
-    signInStaff,
-    signInViewer,
-    buyTickets,
-    setPaymentFaults,
-    advanceClock,
-    capture,
-  }) => {
-    const viewer = await signInViewer();
-    const order = await buyTickets({ viewer });
-    const [ticket] = (await listTickets(api, viewer)) as [Ticket];
-    const scanner = await signInStaff("scanner");
-    await admitAtEntrance(api, scanner, ticket, "North");
-    await admitAtEntrance(api, scanner, ticket, "South");
-    await openAdmin("box_office", `/orders/${order.id}`);
-    await expect(page.getByText(ticket.code).first()).toBeVisible();
-    await capture("order-paid");
-
-    await setPaymentFaults({ refund: "decline_refund" });
-    await page.getByRole("button", { name: /Refund|возврат/ }).click();
-    await page.getByRole("textbox").fill("The viewer fell ill in the interval");
-    await capture("order-refund-dialog");
-    await page.locator("[role=dialog] [type=submit]").click();
-    await expect(page.getByRole("dialog")).toBeHidden();
-    await advanceClock(OVERDUE_MS);
-    await openAdmin("box_office", `/orders/${order.id}`);
-    await expect(page.getByRole("alert")).toBeVisible();
-    await capture("order-refund-overdue", { fullPage: true });
-
-    await openAdmin("support", "/orders");
-    await expect(page.getByRole("alert")).toBeVisible();
-    await capture("orders");
-  });
-
   for (const [name, width, height, colorScheme] of [
     ["390", 390, 844, "light"],
     ["320-dark", 320, 640, "dark"],
@@ -90,6 +29,7 @@ describeAdminVariants(() => {
         openAdmin,
         signInStaff,
         signInViewer,
+        testViewer,
         buyTickets,
         capture,
       }) => {
@@ -107,6 +47,12 @@ describeAdminVariants(() => {
         await openAdmin(null, SCANNER_PATH);
         await expect(page.getByRole("textbox")).toBeVisible();
         await capture(`scanner-${name}-sign-in`);
+        await page.getByRole("textbox").fill(createEmailAddress("yerlan"));
+        await page.keyboard.press("Enter");
+        await page.locator("[autocomplete=one-time-code]").fill("482915");
+        await page.keyboard.press("Enter");
+        await expect(page.getByRole("alert")).toBeVisible();
+        await capture(`scanner-${name}-wrong-code`);
         await openAdmin("admin", SCANNER_PATH);
         await page.getByRole("radio").first().check();
         await capture(`scanner-${name}-setup`);
@@ -117,6 +63,17 @@ describeAdminVariants(() => {
         await captureResult(first.code, "already-used");
         await captureResult("https://example.kz/menu", "unknown");
         await capture(`scanner-${name}-door`);
+
+        const refundedViewer = await signInViewer();
+        const order = await buyTickets({ viewer: refundedViewer, performanceId, seatCount: 1 });
+        const [refundedTicket] = (await listTickets(api, refundedViewer)) as [Ticket];
+        await api.post(`/orders/${order.id}/refund`, { token: refundedViewer.token });
+        await captureResult(refundedTicket.code, "refunded");
+        const otherTickets = await listTickets(api, testViewer);
+        const otherTicket = otherTickets.find(
+          ({ status, performance }) => status === "valid" && performance.id !== performanceId,
+        );
+        await captureResult(String(otherTicket?.code), "other-performance");
 
         await context.setOffline(true);
         await admitAtEntrance(api, session, second, "South");
@@ -132,6 +89,24 @@ describeAdminVariants(() => {
         await context.setOffline(false);
         await page.getByRole("alert").scrollIntoViewIfNeeded();
         await capture(`scanner-${name}-conflict`);
+      });
+
+      test("camera", async ({ page, api, adminUrl, signInStaff, capture }) => {
+        const startButton = page.getByRole("button", { name: /camera|камеру/ });
+        const { id: performanceId } = await findPerformance(api);
+        await openScanner(page, adminUrl, { session: await signInStaff("scanner"), performanceId });
+        await startButton.click();
+        await expect(page.getByRole("alert")).toBeVisible();
+        await capture(`scanner-${name}-camera-error`);
+
+        await page.evaluate(() => {
+          const canvas = document.createElement("canvas");
+          canvas.getContext("2d")?.fillRect(0, 0, canvas.width, canvas.height);
+          navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
+        });
+        await startButton.click();
+        await expect(page.locator("video")).toBeVisible();
+        await capture(`scanner-${name}-camera`);
       });
     });
   }

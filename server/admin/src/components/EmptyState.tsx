@@ -22,7 +22,7 @@ export function EmptyState({ icon: Icon, title, description, action }: Props): R
       </Avatar>
       <Typography variant="h2">{title}</Typography>
       {description && (
-        <Typography color="textSecondary" mt={1}>
+        <Typography color="textSecondary" mt={1} sx={{ textWrap: "balance" }}>
           {description}
         </Typography>
       )}

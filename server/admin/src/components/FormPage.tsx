@@ -21,12 +21,13 @@ export function FormPage({
           <Card
             sx={{
               position: "sticky",
-              bottom: 12,
+              bottom: 0,
               zIndex: 2,
               display: "flex",
               justifyContent: "space-between",
               gap: 2,
-              p: 1.5,
+              px: { xs: 2, md: 2.5 },
+              py: 1.5,
               boxShadow: floatingShadow,
             }}
           >

@@ -92,12 +92,15 @@ export function createComponentOverrides(colors: Colors): RaThemeOptions["compon
     MuiSnackbarContent: { styleOverrides: { root: { borderRadius: radii.medium } } },
     RaList: {
       styleOverrides: {
-        root: { "& .RaList-main": { minWidth: 0 }, "& .RaList-content": { overflowX: "auto" } },
+        root: {
+          "& .RaList-main": { minWidth: 0, marginTop: 0 },
+          "& .RaList-content": { overflowX: "auto" },
+        },
       },
     },
     RaListToolbar: {
       styleOverrides: {
-        root: { marginTop: -12, marginBottom: 12, backgroundColor: "transparent" },
+        root: { marginTop: -12, marginBottom: 8, backgroundColor: "transparent" },
       },
     },
     RaTopToolbar: { styleOverrides: { root: { backgroundColor: "transparent" } } },

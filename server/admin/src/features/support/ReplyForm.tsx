@@ -39,7 +39,15 @@ export function ReplyForm({ threadId }: { threadId: string }): ReactElement {
         multiline
         minRows={3}
         label={translate("support.reply.label")}
-        helperText={`${translate("support.reply.hint")} ${length}/${MAX_MESSAGE_LENGTH}`}
+        helperText={
+          <>
+            <span>{translate("support.reply.hint")}</span>
+            <span>{`${length}/${MAX_MESSAGE_LENGTH}`}</span>
+          </>
+        }
+        slotProps={{
+          formHelperText: { sx: { display: "flex", justifyContent: "space-between", gap: 2 } },
+        }}
         error={length > MAX_MESSAGE_LENGTH}
         disabled={reply.isPending}
         value={draft.text}

@@ -77,7 +77,7 @@ export const en = {
       noTickets: "No tickets were issued for these seats.",
       ticketStatuses: { valid: "Valid", used: "Used", refunded: "Void", suspended: "Not valid" },
       overdue:
-        "This refund has been pending for over a day. We keep retrying; check the payment in the Freedom Pay cabinet.",
+        "This refund has been pending for over a day. We keep retrying; check the payment in the Freedom Pay merchant account.",
       failureReasons: {
         declined: "The bank declined the payment. Nothing was charged.",
         seats_unavailable: "The seats were taken before the payment arrived, so it goes back.",
