@@ -5,6 +5,7 @@ import Icon, { type IconName } from "@/components/Icon";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { CARD_PADDING, DISABLED_OPACITY, spacing } from "@/constants/layout";
+import { fonts } from "@/constants/typography";
 import { useFontScale } from "@/hooks/useFontScale";
 
 type Props = {
@@ -61,7 +62,13 @@ export default function ListRow({
         ) : null}
       </View>
       {value ? (
-        <Text color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
+        <Text
+          variant="label"
+          color="textSecondary"
+          align="right"
+          numberOfLines={2}
+          style={styles.value}
+        >
           {value}
         </Text>
       ) : null}
@@ -96,6 +103,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   content: { flex: 1 },
-  value: { maxWidth: "45%" },
+  value: { maxWidth: "45%", fontFamily: fonts.regular },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -72,8 +72,8 @@ export default {
     outcomes: {
       staysValid: "Stays valid. We'll e-mail the tickets.",
       notRefundable: "Not refundable. We'll e-mail the tickets.",
-      willBeRefunded: "Will be refunded to your card",
-      refundInProgress: "The refund will still complete",
+      willBeRefunded: "Will be refunded to your card.",
+      refundInProgress: "The refund will still complete.",
       cancelled: "Cancelled. Turn on the refund to get your money back.",
     },
     action: "Delete my account",

@@ -4,7 +4,7 @@ export default {
   hints: {
     none: "Tap Want to vote for this show.",
     want: "Your vote counts ×1. A ticket makes it ×2.",
-    with_ticket: "Your vote counts ×2. Attending makes it ×3.",
+    with_ticket: "Your vote counts ×2. Attending makes it\u00A0×3.",
     attended: "Your vote counts ×3, the most it can.",
   },
   requirements: {

@@ -27,7 +27,7 @@ export default {
   rankings: {
     shows: "Қойылымдар",
     cities: "Қалалар",
-    yourCity: "{{city}} · сіздің қалаңыз",
+    yourCity: "{{city}} · сіздің\u00A0қалаңыз",
     rowLabel: "{{rank}}. {{name}}, рейтингі {{score}}",
     showMore: "Тағы көрсету",
     empty: "Рейтинг алғашқы дауыстан басталады.",

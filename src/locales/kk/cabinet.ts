@@ -26,7 +26,7 @@ export default {
     },
   },
   prompt: {
-    question: "«{{title}}» ұнады ма?",
+    question: "«{{title}}» ұнады\u00A0ма?",
     voteRaised: "Дауысыңыздың салмағы енді\u00A0×3.",
     voteMissing: "Дауыс берсеңіз, салмағы\u00A0×3 болады.",
     review: "Әсеріңізбен бөлісу",

@@ -6,10 +6,10 @@ export default {
   retry: "Қайталау",
   save: "Сақтау",
   signIn: "Кіру",
-  allCities: "Барлық қалалар",
+  allCities: "Барлық қала",
   offline: "Интернет жоқ",
   lastUpdated: "Жаңартылды: {{time}}",
-  refreshFailed: "Жаңарту мүмкін болмады",
+  refreshFailed: "Жаңарту сәтсіз",
   screens: {
     Playbill: "Афиша",
     Tickets: "Билеттерім",

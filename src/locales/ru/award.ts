@@ -29,7 +29,7 @@ export default {
   rankings: {
     shows: "Спектакли",
     cities: "Города",
-    yourCity: "{{city}} · ваш город",
+    yourCity: "{{city}} · ваш\u00A0город",
     rowLabel: "{{rank}}. {{name}}, рейтинг {{score}}",
     showMore: "Показать ещё",
     empty: "Рейтинг появится с первым голосом.",

@@ -48,7 +48,7 @@ it.each([
   ["available", {}, "Stays valid. We'll e-mail the tickets."],
   ["available", { status: "cancelled" }, "Cancelled. Turn on the refund to get your money back."],
   ["unavailable", {}, "Not refundable. We'll e-mail the tickets."],
-  ["in_progress", {}, "The refund will still complete"],
+  ["in_progress", {}, "The refund will still complete."],
 ])(
   "explains an order with refundState %s and performance %j",
   async (refundState, performance, expectedText) => {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, TextInput, View, type ViewStyle } from "react-native";
 import Text from "@/components/Text";
 import { radii, spacing } from "@/constants/layout";
 import { fonts } from "@/constants/typography";
@@ -15,22 +15,18 @@ export default function CodeInput({ value, hasError, onChangeText }: Props): Rea
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 
-  function getBorderColor(index: number): string {
-    if (hasError) return colors.danger;
-    return isFocused && index === value.length ? colors.link : colors.borderStrong;
+  function getBoxColors(index: number): ViewStyle {
+    if (hasError) return { backgroundColor: colors.surface, borderColor: colors.danger };
+    return isFocused && index === value.length
+      ? { backgroundColor: colors.linkTint, borderColor: colors.link }
+      : { backgroundColor: colors.surface, borderColor: colors.borderStrong };
   }
 
   return (
     <View>
       <View aria-hidden style={styles.boxes}>
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
-          <View
-            key={index}
-            style={[
-              styles.box,
-              { backgroundColor: colors.surface, borderColor: getBorderColor(index) },
-            ]}
-          >
+          <View key={index} style={[styles.box, getBoxColors(index)]}>
             <Text variant="title" maxFontSizeMultiplier={1.3} style={styles.digit}>
               {value[index]}
             </Text>

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Badge from "@/components/Badge";
 import Button from "@/components/Button";
 import SeatAlertButton from "@/components/SeatAlertButton";
 import Text from "@/components/Text";
@@ -38,7 +37,7 @@ export default function PerformanceRow({ performance, cityName, now }: Props): R
     onSale: t("priceFrom", { price: formatKzt(getLowestPrice([performance]) ?? 0) }),
     notOpen: t("salesOpen", { date: formatVenueDate(salesOpenAt, language, "dateTime") }),
     soldOut: t("soldOut"),
-    cancelled: null,
+    cancelled: t("cancelled"),
   }[salesState];
 
   return (
@@ -70,11 +69,9 @@ export default function PerformanceRow({ performance, cityName, now }: Props): R
             {t("movedFrom", { date: formatVenueDate(previousStartsAt, language, "dateTime") })}
           </Text>
         )}
-        {salesLabel && (
-          <Text variant="captionStrong" color="price">
-            {salesLabel}
-          </Text>
-        )}
+        <Text variant="captionStrong" color={isCancelled ? "danger" : "price"}>
+          {salesLabel}
+        </Text>
       </View>
       {salesState === "onSale" && (
         <Button
@@ -91,7 +88,6 @@ export default function PerformanceRow({ performance, cityName, now }: Props): R
           <SeatAlertButton performanceId={id} />
         </View>
       )}
-      {isCancelled && <Badge tone="error" label={t("cancelled")} />}
     </View>
   );
 }
