@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import FieldError from "@/components/FieldError";
 import Text from "@/components/Text";
 import { spacing } from "@/constants/layout";
+import { useFontScale } from "@/hooks/useFontScale";
 
 export type FieldFooterProps = {
   hint?: string;
@@ -13,8 +14,9 @@ export type FieldFooterProps = {
 
 /** The line under a text input. */
 export default function FieldFooter({ hint, error, counter }: FieldFooterProps): ReactElement {
+  const { isLargeText } = useFontScale();
   return (
-    <View style={styles.footer}>
+    <View style={isLargeText && error ? styles.stack : styles.footer}>
       {error ? (
         <FieldError message={error} />
       ) : (
@@ -23,7 +25,11 @@ export default function FieldFooter({ hint, error, counter }: FieldFooterProps):
         </Text>
       )}
       {counter && (
-        <Text variant="caption" color={counter.count > counter.limit ? "danger" : "textSecondary"}>
+        <Text
+          variant="caption"
+          align="right"
+          color={counter.count > counter.limit ? "danger" : "textSecondary"}
+        >
           {`${counter.count}/${counter.limit}`}
         </Text>
       )}
@@ -33,5 +39,7 @@ export default function FieldFooter({ hint, error, counter }: FieldFooterProps):
 
 const styles = StyleSheet.create({
   footer: { flexDirection: "row", justifyContent: "space-between", gap: spacing.md },
+  // Beside the counter, a large error would have one word a line.
+  stack: { flexDirection: "column-reverse" },
   hint: { flexShrink: 1 },
 });

@@ -8,10 +8,10 @@ import { useToast } from "@/hooks/useToast";
 import { getErrorMessage } from "@/lib/api/errors";
 import { useHasSeatAlert, useSetSeatAlert } from "@/lib/api/seatAlerts";
 
-type Props = { performanceId: string };
+type Props = { performanceId: string; size?: "regular" | "compact" };
 
 /** Takes the place of Buy for a sold-out performance. */
-export default function SeatAlertButton({ performanceId }: Props): ReactElement {
+export default function SeatAlertButton({ performanceId, size = "compact" }: Props): ReactElement {
   const { t } = useTranslation("notifications");
   const isOnline = useIsOnline();
   const requireSignIn = useRequireSignIn();
@@ -33,7 +33,7 @@ export default function SeatAlertButton({ performanceId }: Props): ReactElement 
   return (
     <Button
       variant="secondary"
-      size="compact"
+      size={size}
       icon={hasAlert ? "check" : undefined}
       label={t(hasAlert ? "seatAlert.on" : "seatAlert.off")}
       accessibilityLabel={t(hasAlert ? "seatAlert.onHint" : "seatAlert.off")}

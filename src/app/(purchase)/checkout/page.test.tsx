@@ -49,6 +49,15 @@ it("replaces Pay with Choose seats again when the hold ends", async () => {
   expect(app.getRoute().name).toBe("SeatMap");
 });
 
+it("hides the purchase terms when the hold ends", async () => {
+  const app = await renderCheckout();
+  await screen.findByText(/^By paying/);
+
+  await resumeAfter(app, 605_000);
+
+  await waitFor(() => expect(screen.queryByText(/^By paying/)).toBeNull());
+});
+
 it("does not open the payment page when sales closed after the order was created", async () => {
   const app = await renderCheckout();
   await screen.findByText("Total");

@@ -9,9 +9,7 @@ import IconRow from "@/components/IconRow";
 import OfflineBanner from "@/components/OfflineBanner";
 import PurchaseProgress from "@/components/PurchaseProgress";
 import Screen from "@/components/Screen";
-import Skeleton from "@/components/Skeleton";
 import StickyAction from "@/components/StickyAction";
-import { radii } from "@/constants/layout";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useNow } from "@/hooks/useNow";
 import { useRequireSignIn } from "@/hooks/useRequireSignIn";
@@ -24,9 +22,8 @@ import OrderSummary from "../components/OrderSummary";
 import { useHoldSecondsLeft } from "../useHoldSecondsLeft";
 import { useReleaseHoldOnLeave } from "../useReleaseHoldOnLeave";
 import { useStartPayment } from "../useStartPayment";
+import CheckoutSkeleton from "./components/CheckoutSkeleton";
 import PurchaseTerms from "./components/PurchaseTerms";
-
-const SKELETON_HEIGHTS = [118, 180, 126];
 
 export default function CheckoutPage({
   route,
@@ -109,11 +106,7 @@ export default function CheckoutPage({
           message={getErrorMessage(orderError)}
         />
       )}
-      {!order &&
-        !orderError &&
-        SKELETON_HEIGHTS.map((height) => (
-          <Skeleton key={height} height={height} radius={radii.lg} />
-        ))}
+      {!order && !orderError && <CheckoutSkeleton />}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import CardListSkeleton from "@/components/CardListSkeleton";
 import Skeleton from "@/components/Skeleton";
 import { radii } from "@/constants/layout";
 
@@ -6,9 +7,7 @@ export default function DiscussionSkeleton(): ReactElement {
   return (
     <>
       <Skeleton width="60%" height={56} radius={radii.md} />
-      <Skeleton height={104} radius={radii.lg} />
-      <Skeleton height={128} radius={radii.lg} />
-      <Skeleton height={104} radius={radii.lg} />
+      <CardListSkeleton />
     </>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import BottomSheet from "@/components/BottomSheet";
-import Icon from "@/components/Icon";
 import LegalLinks from "@/components/LegalLinks";
+import LineIcon from "@/components/LineIcon";
 import Text from "@/components/Text";
 import { spacing } from "@/constants/layout";
 
@@ -28,7 +28,7 @@ export default function RulesSheet({ isVisible, onClose, children }: Props): Rea
     <BottomSheet isVisible={isVisible} title={t("rules.title")} onClose={onClose}>
       {RULES.map(({ name, icon }) => (
         <View key={name} style={styles.rule}>
-          <Icon name={icon} color="link" />
+          <LineIcon name={icon} size={20} color="link" />
           <Text style={styles.text}>{t(`rules.${name}`)}</Text>
         </View>
       ))}

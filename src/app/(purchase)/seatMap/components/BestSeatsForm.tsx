@@ -64,7 +64,7 @@ export default function BestSeatsForm({
           onChange={(count) => updateRequest({ count: Number(count) })}
         />
       </View>
-      <View>
+      <View style={styles.field}>
         <Text variant="bodyStrong">{t("best.price")}</Text>
         <View style={styles.chips}>
           <Chip
@@ -110,5 +110,5 @@ export default function BestSeatsForm({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, rowGap: spacing.xs },
 });

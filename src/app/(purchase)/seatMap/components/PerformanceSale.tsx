@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useLayoutEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import Button from "@/components/Button";
 import EmptyState from "@/components/EmptyState";
 import HeaderTitle from "@/components/HeaderTitle";
 import type { IconName } from "@/components/Icon";
@@ -56,9 +57,15 @@ export default function PerformanceSale({ performance }: Props): ReactElement {
 
   if (salesState !== "onSale") {
     const date = formatVenueDate(performance.salesOpenAt, language);
-    const footer = salesState === "soldOut" && (
+    const footer = (
       <StickyAction>
-        <SeatAlertButton performanceId={performance.id} />
+        {salesState === "soldOut" && (
+          <SeatAlertButton performanceId={performance.id} size="regular" />
+        )}
+        <Button
+          label={t("sale.otherDates")}
+          onPress={() => navigation.navigate("Show", { showId: performance.showId }, { pop: true })}
+        />
       </StickyAction>
     );
     return (
@@ -67,11 +74,6 @@ export default function PerformanceSale({ performance }: Props): ReactElement {
           icon={stateIcons[salesState]}
           title={t(`sale.${salesState}.title`)}
           message={t(`sale.${salesState}.message`, { date })}
-          action={{
-            label: t("sale.otherDates"),
-            onPress: () =>
-              navigation.navigate("Show", { showId: performance.showId }, { pop: true }),
-          }}
         />
       </Screen>
     );

@@ -15,6 +15,8 @@ import { MAX_SEATS_PER_ORDER, type SeatOffer } from "@/lib/seats/seatOffer";
 import type { HoldRequest } from "../useHoldRequest";
 import type { SeatSelection } from "../useSeatSelection";
 
+const VISIBLE_CHIP_COUNT = 2;
+
 type Props = { selection: SeatSelection; offer: SeatOffer; holdRequest: HoldRequest };
 
 export default function SelectionBar({ selection, offer, holdRequest }: Props): ReactElement {
@@ -25,6 +27,10 @@ export default function SelectionBar({ selection, offer, holdRequest }: Props): 
   const { seats, toggleSeat } = selection;
   const { errorMessage, waitSeconds } = holdRequest;
   const totalKzt = seats.reduce((sum, seat) => sum + offer.getPrice(seat), 0);
+
+  function scrollToLatestChip(): void {
+    if (seats.length > VISIBLE_CHIP_COUNT) chipsRef.current?.scrollToEnd();
+  }
 
   return (
     <StickyAction>
@@ -46,9 +52,9 @@ export default function SelectionBar({ selection, offer, holdRequest }: Props): 
               ref={chipsRef}
               horizontal
               showsHorizontalScrollIndicator={false}
-              style={styles.chipScroller}
+              style={[styles.chipScroller, isNarrowScreen && styles.fullWidthScroller]}
               contentContainerStyle={styles.chips}
-              onContentSizeChange={() => chipsRef.current?.scrollToEnd()}
+              onContentSizeChange={scrollToLatestChip}
             >
               {seats.map((seat) => (
                 <Chip
@@ -86,11 +92,11 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    marginTop: -spacing.xs,
   },
   hint: { flex: 1, textAlign: "center" },
   // The chips scroll under the screen's edge, not under the bar's padding.
   chipScroller: { marginLeft: -spacing.lg },
-  chips: { gap: spacing.sm, paddingLeft: spacing.lg },
+  fullWidthScroller: { marginRight: -spacing.lg },
+  chips: { gap: spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.sm },
   count: { flexShrink: 0 },
 });

@@ -25,6 +25,8 @@ export default function OrderActions({ order, canAddToCalendar }: Props): ReactE
   const availability = useRefundAvailability(order);
   const [isConfirmingRefund, setIsConfirmingRefund] = useState(false);
   const { performance } = order;
+  const hasCalendarButton = canAddToCalendar && calendar.isAvailable;
+  const hasRefundButton = availability !== "notApplicable";
   const needsSupport = availability === "deadlinePassed" || availability === "ticketUsed";
 
   function addToCalendar(): void {
@@ -50,27 +52,29 @@ export default function OrderActions({ order, canAddToCalendar }: Props): ReactE
 
   return (
     <>
-      <View style={styles.buttons}>
-        {canAddToCalendar && calendar.isAvailable && (
-          <Button
-            variant="secondary"
-            size="compact"
-            label={t("calendar.add")}
-            onPress={addToCalendar}
-            style={styles.button}
-          />
-        )}
-        {availability !== "notApplicable" && (
-          <Button
-            variant={performance.status === "cancelled" ? "primary" : "secondary"}
-            size="compact"
-            label={t(needsSupport ? "refund.contactSupport" : "refund.request")}
-            isDisabled={availability !== "allowed" || !isOnline}
-            onPress={() => requireSignIn(() => setIsConfirmingRefund(true))}
-            style={styles.button}
-          />
-        )}
-      </View>
+      {(hasCalendarButton || hasRefundButton) && (
+        <View style={styles.buttons}>
+          {hasCalendarButton && (
+            <Button
+              variant="secondary"
+              size="compact"
+              label={t("calendar.add")}
+              onPress={addToCalendar}
+              style={styles.button}
+            />
+          )}
+          {hasRefundButton && (
+            <Button
+              variant={performance.status === "cancelled" ? "primary" : "secondary"}
+              size="compact"
+              label={t(needsSupport ? "refund.contactSupport" : "refund.request")}
+              isDisabled={availability !== "allowed" || !isOnline}
+              onPress={() => requireSignIn(() => setIsConfirmingRefund(true))}
+              style={styles.button}
+            />
+          )}
+        </View>
+      )}
       {needsSupport && (
         <View>
           <Text variant="caption" color="textSecondary" align="center">
@@ -82,7 +86,7 @@ export default function OrderActions({ order, canAddToCalendar }: Props): ReactE
       <RefundConfirmation
         order={order}
         // A request whose response was lost shows as accepted after the next download.
-        isVisible={isConfirmingRefund && availability !== "notApplicable"}
+        isVisible={isConfirmingRefund && hasRefundButton}
         onClose={() => setIsConfirmingRefund(false)}
       />
     </>

@@ -58,6 +58,10 @@ export default function OrderTickets({ order, initialTicketId }: Props): ReactEl
     });
   }, [navigation, t, title, isUsable, isBusy, exportPdf]);
 
+  // The refund is the main action of a cancelled performance, so it precedes the order's details.
+  const isCancelled = order.performance.status === "cancelled";
+  const orderActions = <OrderActions order={order} canAddToCalendar={isUsable} />;
+
   return (
     <>
       <TicketPager index={index} onIndexChange={setIndex}>
@@ -68,8 +72,9 @@ export default function OrderTickets({ order, initialTicketId }: Props): ReactEl
       {state === "rescheduled" && (
         <Banner tone="warning" icon="clock" message={t("rescheduledNotice")} />
       )}
+      {isCancelled && orderActions}
       <OrderFacts order={order} />
-      <OrderActions order={order} canAddToCalendar={isUsable} />
+      {!isCancelled && orderActions}
       {isUsable && <TicketActions ticket={ticket} pdf={{ exportPdf, isBusy }} />}
     </>
   );

@@ -36,7 +36,7 @@ export default function OrderCard({
               {performance.showTitle}
             </Text>
             <PerformanceTime performance={performance} />
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            <Text variant="caption" color="textSecondary" numberOfLines={3}>
               {`${performance.venueName}, ${performance.cityName}`}
             </Text>
           </View>
