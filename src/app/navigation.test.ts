@@ -1,3 +1,4 @@
+import { screen } from "@testing-library/react-native";
 import { renderApp } from "@dev/testing/renderApp";
 
 const showRoute = { name: "Show", params: { showId: "kyz-zhibek" } };
@@ -41,4 +42,10 @@ it("starts on Playbill for a link with malformed percent-encoding", async () => 
   const app = await renderApp({ link: "/playbill/%E0%A4%A" });
 
   expect(app.getRoute().name).toBe("Playbill");
+});
+
+it("lets a long header title wrap", async () => {
+  await renderApp({ route: "BlockedAuthors", language: "ru" });
+
+  expect(screen.getByText("Заблокированные авторы")).toHaveProp("numberOfLines", 2);
 });

@@ -1,9 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 import HeaderTitle from "@/components/HeaderTitle";
-import { fonts } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 import BlockedAuthorsPage from "./(account)/blockedAuthors/page";
 import DeleteAccountPage from "./(account)/deleteAccount/page";
@@ -45,11 +43,9 @@ export default function Routes(): ReactElement {
     <Stack.Navigator
       screenOptions={({ route }) => ({
         title: t(`screens.${route.name === "Tabs" ? "Playbill" : route.name}`),
-        // iOS draws its own title, which ignores the text size setting.
-        headerTitle:
-          Platform.OS === "ios" ? undefined : ({ children }) => <HeaderTitle title={children} />,
+        // The native title is truncated to one line.
+        headerTitle: ({ children }) => <HeaderTitle title={children} />,
         headerTitleAlign: "center",
-        headerTitleStyle: { fontFamily: fonts.bold, fontSize: 17 },
         headerStyle: { backgroundColor: colors.background },
         headerTintColor: colors.text,
         headerShadowVisible: false,
