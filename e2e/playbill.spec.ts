@@ -74,7 +74,7 @@ test("shows the cached playbill on an offline start three weeks later", async ({
 
   await page.reload();
 
-  await expect(page.getByText(/You're offline · Last updated \d+ \w+/)).toBeVisible();
+  await expect(page.getByText(/You're offline · Last updated \d+\s\w+/)).toBeVisible();
   await expect(getCards(page).filter({ hasText: "Hamlet" })).toBeVisible();
   await expect(getCards(page).filter({ hasText: "The Seagull" })).toBeHidden();
 });

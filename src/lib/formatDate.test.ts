@@ -8,6 +8,12 @@ it.each([
   expect(formatVenueDate("2027-03-06T19:00:00+05:00", language)).toBe(expectedText);
 });
 
+it("joins the day and the month of a date-time with a no-break space", () => {
+  expect(formatVenueDate("2027-03-06T19:00:00+05:00", "en", "dateTime")).toBe(
+    "6\u00A0March, 19:00",
+  );
+});
+
 it.each(["+03:00", "+06:00", "-08:00", "Z"])("keeps the wall time of offset %s", (offset) => {
   expect(formatVenueDate(`2027-03-06T00:30:00${offset}`, "en")).toBe("Sat 6 March, 00:30");
 });

@@ -15,7 +15,8 @@ const commonPatterns = {
   day: "d",
   date: "d MMMM",
   dateWithYear: "d MMMM yyyy",
-  dateTime: "d MMMM, HH:mm",
+  /** It ends sentences that wrap, so a no-break space joins the day and the month. */
+  dateTime: "d\u00A0MMMM, HH:mm",
   weekdayTime: "EEEE, HH:mm",
   month: "LLLL",
   shortMonth: "LLL",

@@ -10,6 +10,11 @@ type Props = {
   query?: { dataUpdatedAt: number; isError: boolean; refetch: () => unknown };
 };
 
+/** Replaces the last space with a no-break space, so that the last word never wraps alone. */
+function joinLastTwoWords(text: string): string {
+  return text.replace(/ (\S+)$/, "\u00A0$1");
+}
+
 /** Renders nothing while the device is online and the data is current. */
 export default function OfflineBanner({ query }: Props): ReactElement | null {
   const { t } = useTranslation();
@@ -17,7 +22,7 @@ export default function OfflineBanner({ query }: Props): ReactElement | null {
   const isOnline = useIsOnline();
 
   const lastUpdated = query?.dataUpdatedAt
-    ? t("lastUpdated", { time: formatRecentTime(query.dataUpdatedAt, language) })
+    ? joinLastTwoWords(t("lastUpdated", { time: formatRecentTime(query.dataUpdatedAt, language) }))
     : null;
 
   if (!isOnline) {
@@ -34,7 +39,7 @@ export default function OfflineBanner({ query }: Props): ReactElement | null {
       <Banner
         tone="warning"
         icon="cloud-off"
-        message={`${t("refreshFailed")} · ${lastUpdated}`}
+        message={`${t("refreshFailed")}\n${lastUpdated}`}
         action={{ label: t("retry"), onPress: () => query.refetch() }}
       />
     );

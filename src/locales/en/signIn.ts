@@ -13,9 +13,9 @@ export default {
   codeLabel: "6-digit code",
   codeIncomplete: "Enter all 6 digits.",
   verify: "Verify",
-  resendCountdown: "Send a new code in {{time}}",
+  resendCountdown: "Send a new code in\u00A0{{time}}",
   resend: "Send a new code",
   codeResent: "We sent a new code",
   changeEmail: "Use another e-mail",
-  rateLimited: "Too many attempts. Try again in {{time}}.",
+  rateLimited: "Too many attempts. Try again\u00A0in\u00A0{{time}}.",
 };

@@ -17,7 +17,8 @@ export default {
   openPlaybill: "Open the playbill",
   myVotes: {
     emptyTitle: "No votes yet",
-    emptyMessage: "Tap Want on a show you'd like to see. Each show you vote for earns 5 points.",
+    emptyMessage:
+      "Tap Want on a show you'd like to see. Each show you vote for earns 5\u00A0points.",
     signedOutTitle: "Sign in to see your votes",
     signedOutMessage: "Your votes are kept with your account.",
   },

@@ -12,9 +12,9 @@ export default {
   codeLabel: "Код из 6 цифр",
   codeIncomplete: "Введите все 6 цифр.",
   verify: "Подтвердить",
-  resendCountdown: "Новый код — через {{time}}",
+  resendCountdown: "Новый код — через\u00A0{{time}}",
   resend: "Отправить новый код",
   codeResent: "Мы отправили новый код",
   changeEmail: "Указать другую почту",
-  rateLimited: "Слишком много попыток. Повторите через {{time}}.",
+  rateLimited: "Слишком много попыток. Повторите через\u00A0{{time}}.",
 };
