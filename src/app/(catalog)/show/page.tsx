@@ -111,7 +111,8 @@ function ShowScreen({ route, navigation }: StackPageProps<"Show">): ReactElement
               query={query}
               skeleton={
                 <ShowSkeleton
-                  posterHeight={posterHeight - headerBottom}
+                  posterHeight={posterHeight}
+                  headerBottom={headerBottom}
                   posterOverlap={POSTER_OVERLAP}
                 />
               }

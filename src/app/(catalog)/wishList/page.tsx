@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { StackPageProps } from "@/app/navigation";
 import CardList from "@/components/CardList";
-import CardListSkeleton from "@/components/CardListSkeleton";
 import EmptyState from "@/components/EmptyState";
 import OfflineBanner from "@/components/OfflineBanner";
 import QueryContent from "@/components/QueryContent";
@@ -17,6 +16,7 @@ import { useProfile } from "@/lib/api/profile";
 import { useMyVotes, useVoteTotals } from "@/lib/api/votes";
 import { computeWishList } from "@/lib/computeWishList";
 import WishListHeader from "./components/WishListHeader";
+import WishListSkeleton from "./components/WishListSkeleton";
 import WishRow from "./components/WishRow";
 
 const CLOCK_INTERVAL_MS = 60_000;
@@ -85,7 +85,7 @@ export default function WishListPage({ navigation }: StackPageProps<"WishList">)
     return (
       <Screen onRefresh={query.refetch}>
         {catalog && <OfflineBanner query={query} />}
-        <QueryContent query={query} skeleton={<CardListSkeleton />}>
+        <QueryContent query={query} skeleton={<WishListSkeleton />}>
           {({ shows }) => renderEmptyState(shows.length > 0)}
         </QueryContent>
       </Screen>

@@ -48,6 +48,6 @@ export default function PointsEntryRow({ entry }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", padding: spacing.md },
+  card: { flexDirection: "row", alignItems: "center", paddingVertical: spacing.md },
   details: { flex: 1 },
 });

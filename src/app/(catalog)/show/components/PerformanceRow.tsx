@@ -17,6 +17,8 @@ import { formatKzt } from "@/lib/formatNumber";
 import { getLowestPrice, getSalesState } from "@/lib/performances";
 
 const MIN_DETAILS_WIDTH = 124;
+/** Keeps the date tile beside the details with large text. */
+const MAX_DATE_FONT_SCALE = 1.5;
 
 type Props = { performance: Performance; cityName: string; now: number };
 
@@ -50,10 +52,15 @@ export default function PerformanceRow({ performance, cityName, now }: Props): R
           { backgroundColor: isCancelled ? colors.surfaceMuted : colors.brandTint },
         ]}
       >
-        <Text variant="price" color={dateColor}>
+        <Text variant="price" color={dateColor} maxFontSizeMultiplier={MAX_DATE_FONT_SCALE}>
           {formatStart("day")}
         </Text>
-        <Text variant="captionStrong" color={dateColor} style={styles.month}>
+        <Text
+          variant="captionStrong"
+          color={dateColor}
+          maxFontSizeMultiplier={MAX_DATE_FONT_SCALE}
+          style={styles.month}
+        >
           {formatStart("shortMonth").replace(".", "").toUpperCase()}
         </Text>
       </View>

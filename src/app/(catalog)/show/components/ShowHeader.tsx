@@ -41,7 +41,7 @@ export default function ShowHeader({ show, isOverPoster }: Props): ReactElement 
       style={[
         styles.header,
         { height: insets.top + HEADER_HEIGHT, paddingTop: insets.top },
-        !isOverPoster && { backgroundColor: colors.background },
+        show && !isOverPoster && { backgroundColor: colors.background },
       ]}
     >
       {isOverPoster && isFocused && <StatusBar style="light" />}

@@ -3,16 +3,24 @@ import Card from "@/components/Card";
 import Skeleton from "@/components/Skeleton";
 import { radii, SCREEN_PADDING, spacing } from "@/constants/layout";
 
-type Props = { posterHeight: number; posterOverlap: number };
+type Props = { posterHeight: number; posterOverlap: number; headerBottom: number };
 
-export default function ShowSkeleton({ posterHeight, posterOverlap }: Props): ReactElement {
+export default function ShowSkeleton({
+  posterHeight,
+  posterOverlap,
+  headerBottom,
+}: Props): ReactElement {
   return (
     <>
       <Skeleton
         width="auto"
         height={posterHeight}
         radius={0}
-        style={{ marginHorizontal: -SCREEN_PADDING, marginBottom: -posterOverlap - spacing.md }}
+        style={{
+          marginTop: -headerBottom,
+          marginHorizontal: -SCREEN_PADDING,
+          marginBottom: -posterOverlap - spacing.md,
+        }}
       />
       <Card>
         <Skeleton width="60%" height={28} />
