@@ -18,9 +18,12 @@ type VenueDetails = Pick<PerformanceDetails, "performance"> & {
   hall: Pick<PerformanceDetails["hall"], "name">;
 };
 
-/** True for a row of `performances` whose seats are all sold or blocked. A held seat may come back. */
+/**
+ * True for a row of `performances` whose seats are all sold or blocked. A held seat may come back.
+ * Without the index hint, MySQL may read every seat of a sold-out performance.
+ */
 export const isSoldOutSql = sql`not exists (
-  select 1 from ${performanceSeats}
+  select 1 from ${performanceSeats} force index (performance_seats_on_sale)
   where ${performanceSeats.isOnSale} = true and ${performanceSeats.performanceId} = ${performances.id}
   limit 1
 )`.mapWith(Boolean);
