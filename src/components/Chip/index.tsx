@@ -57,7 +57,8 @@ export default function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+  // The padding separates wrapped rows when large text makes a chip taller than `MIN_TOUCH_SIZE`.
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", paddingVertical: 3 },
   chip: {
     minHeight: 38,
     flexDirection: "row",
