@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { answeredThreadId } from "../../server/dev/seed/data/supportThreads";
+import { answeredThreadId, closedThreadId } from "../../server/dev/seed/data/supportThreads";
 import { describeAdminVariants, describeAppVariants, test } from "../support/scenarios";
 
 describeAppVariants(() => {
@@ -27,6 +27,13 @@ describeAppVariants(() => {
     await page.evaluate(() => window.sahnaNavigation.goBack());
     await expect(page.getByText(t("common:draft.discardTitle"))).toBeVisible();
     await capture("support-discard");
+  });
+
+  test("closed request", async ({ page, t, testViewer, openApp, openScreen, capture }) => {
+    await openApp({ city: "almaty", viewer: testViewer });
+    await openScreen("SupportThread", { threadId: closedThreadId });
+    await expect(page.getByText(t("support:thread.closed"))).toBeVisible();
+    await capture("support-thread-closed");
   });
 
   test("first request", async ({ page, t, signInViewer, openApp, openScreen, capture }) => {

@@ -10,6 +10,7 @@ export type ThreadData = Pick<typeof supportThreads.$inferSelect, "id" | "topic"
 };
 
 export const answeredThreadId = "5d0c7e52-3b1f-4a86-8f27-000000000001";
+export const closedThreadId = "5d0c7e52-3b1f-4a86-8f27-000000000002";
 
 export const threadData: ThreadData[] = [
   {
@@ -25,7 +26,7 @@ export const threadData: ThreadData[] = [
     ],
   },
   {
-    id: "5d0c7e52-3b1f-4a86-8f27-000000000002",
+    id: closedThreadId,
     topic: "refund",
     status: "closed",
     isTestViewer: true,
