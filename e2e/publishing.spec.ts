@@ -38,6 +38,15 @@ test("adds a city", async ({ page, openAdmin }) => {
   await expect(page.getByRole("row", { name: "Osh" })).toContainText("Bishkek (UTC+6)");
 });
 
+test("loads the font's Kazakh letters before a form needs them", async ({ page, openAdmin }) => {
+  await openAdmin("admin", "/shows/create");
+  await expect(page.getByLabel("Duration")).toBeVisible();
+
+  await expect
+    .poll(() => page.evaluate(() => document.fonts.check('1em "Onest Variable"', "Ә")))
+    .toBe(true);
+});
+
 test("publishes a show with a poster", async ({ page, api, openAdmin }) => {
   const title = "Uncle Vanya";
   await openAdmin("admin", "/shows/create");
