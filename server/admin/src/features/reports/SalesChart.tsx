@@ -15,15 +15,13 @@ import type { SalesReport } from "../../api/generated/types.gen.ts";
 import { formatKzt } from "../../lib/formatKzt.ts";
 import { floatingShadow, radii } from "../../theme/tokens.ts";
 import { useColors } from "../../theme/useColors.ts";
+import { formatCompactNumber } from "./formatCompactNumber.ts";
 import { formatDate } from "./period.ts";
 
 export default function SalesChart({ days }: Pick<SalesReport, "days">): ReactElement {
   const translate = useTranslate();
   const colors = useColors();
-  const compactFormat = new Intl.NumberFormat(useLocale(), {
-    notation: "compact",
-    maximumFractionDigits: 1,
-  });
+  const locale = useLocale();
   const axisProps = {
     axisLine: false,
     tickLine: false,
@@ -57,7 +55,7 @@ export default function SalesChart({ days }: Pick<SalesReport, "days">): ReactEl
         width={72}
         tickCount={7}
         niceTicks="snap125"
-        tickFormatter={(amountKzt: number) => compactFormat.format(amountKzt)}
+        tickFormatter={(amountKzt: number) => formatCompactNumber(amountKzt, locale)}
       />
       <ReferenceLine y={0} stroke={colors.inputBorder} />
       <Tooltip
