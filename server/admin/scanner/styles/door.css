@@ -3,6 +3,9 @@
   margin-top: 8vh;
   padding: 20px;
 }
+.sign-in label {
+  margin-block: 4px -4px;
+}
 .account {
   gap: 0 16px;
 }
