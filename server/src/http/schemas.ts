@@ -17,8 +17,8 @@ export const emailSchema = z
   .refine(
     (email) => emailFormatSchema.safeParse(email).success,
     withMessages({
-      kk: "E-mail мекенжайын тексеріңіз.",
-      ru: "Проверьте адрес e-mail.",
+      kk: "Пошта мекенжайын тексеріңіз.",
+      ru: "Проверьте адрес почты.",
       en: "Check the e-mail address.",
     }),
   );

@@ -5,8 +5,8 @@ export const discussionErrors = {
     status: 400,
     code: "post_contains_link",
     messages: {
-      kk: "Талқылауда сілтеме мен e-mail жазуға болмайды.",
-      ru: "В обсуждениях нельзя оставлять ссылки и адреса e-mail.",
+      kk: "Талқылауда сілтеме мен пошта мекенжайын жазуға болмайды.",
+      ru: "В обсуждениях нельзя оставлять ссылки и адреса почты.",
       en: "Links and e-mail addresses aren't allowed in discussions.",
     },
   },
