@@ -56,6 +56,13 @@ describeAppVariants(() => {
     await capture("blocked-authors");
   });
 
+  test("no posts", async ({ page, t, signInViewer, openApp, openScreen, capture }) => {
+    await openApp({ city: "almaty", viewer: await signInViewer() });
+    await openScreen("Discussion", { showId: "night-train" });
+    await expect(page.getByText(t("discussion:emptyTitle"))).toBeVisible();
+    await capture("discussion-empty");
+  });
+
   test("suspension", async ({
     page,
     t,
@@ -70,10 +77,12 @@ describeAppVariants(() => {
     const { token } = await signInStaff("support");
     await api.put(`/staff/posting-suspensions/${viewer.userId}`, { token });
     await openApp({ city: "almaty", viewer });
-    await openScreen("Discussion", { showId: "night-train" });
+    await openScreen("Discussion", { showId: "hamlet" });
     await expect(page.getByText(t("discussion:suspended"))).toBeVisible();
-    await expect(page.getByText(t("discussion:emptyTitle"))).toBeVisible();
-    await capture("discussion-empty-suspended");
+    await expect(
+      page.getByRole("button", { name: t("discussion:actions.open", { author: "" }) }).first(),
+    ).toBeVisible();
+    await capture("discussion-suspended");
   });
 });
 

@@ -31,6 +31,17 @@ it("invites the first post in an empty discussion", async () => {
   expect(await screen.findByText("Start the discussion")).toBeOnTheScreen();
 });
 
+it("does not invite a suspended viewer to write the first post", async () => {
+  await renderDiscussion({
+    params: { showId: "the-seagull" },
+    prepare: (server) => (server.state.postingStatus.isSuspended = true),
+  });
+
+  await screen.findByText(/has suspended your posting/);
+  await screen.findByText("No posts yet");
+  expect(screen.queryByText("Start the discussion")).toBeNull();
+});
+
 it("shows a placeholder without actions for a deleted viewer's post", async () => {
   const post = createPost({ authorKind: "deleted", authorLabel: "deleted viewer", text: "" });
   await renderDiscussion({ prepare: (server) => (server.state.posts = [post]) });

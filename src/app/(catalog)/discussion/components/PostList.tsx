@@ -10,7 +10,7 @@ import PullToRefresh from "@/components/PullToRefresh";
 import { SCREEN_PADDING, spacing } from "@/constants/layout";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import type { Post } from "@/lib/api/generated/types.gen";
-import type { Discussion } from "@/lib/api/posts";
+import { usePostingStatus, type Discussion } from "@/lib/api/posts";
 import PostCard from "./PostCard";
 import ShowSummary from "./ShowSummary";
 
@@ -31,6 +31,7 @@ export default function PostList({
 }: Props): ReactElement {
   const { t } = useTranslation("discussion");
   const isOnline = useIsOnline();
+  const isSuspended = usePostingStatus().data?.isSuspended ?? false;
 
   function loadOlderPosts(): void {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
@@ -56,7 +57,9 @@ export default function PostList({
         </View>
       }
       ListEmptyComponent={
-        <EmptyState icon="message-circle" title={t("emptyTitle")} message={t("emptyMessage")} />
+        isSuspended ? null : (
+          <EmptyState icon="message-circle" title={t("emptyTitle")} message={t("emptyMessage")} />
+        )
       }
       ListFooterComponent={
         query.hasNextPage ? (
