@@ -11,7 +11,7 @@ type Props = Omit<ListProps, "title" | "actions"> & {
   actions?: ReactNode;
 };
 
-function ListError(): ReactElement {
+export function ListError(): ReactElement {
   const { error, refetch } = useListContext();
   return <ErrorState error={error} onRetry={refetch} />;
 }

@@ -6,7 +6,7 @@ import { Link } from "react-router-dom";
 import type { StaffShow } from "../../../api/generated/types.gen.ts";
 import { CreateLink } from "../../../components/CreateLink.tsx";
 import { EmptyState } from "../../../components/EmptyState.tsx";
-import { ListPage } from "../../../components/ListPage.tsx";
+import { ListError, ListPage } from "../../../components/ListPage.tsx";
 import { NoResults } from "../../../components/NoResults.tsx";
 import { ShowTitle } from "../../../components/ShowTitle.tsx";
 import { createChoices } from "../../../lib/createChoices.ts";
@@ -56,7 +56,13 @@ function ShowCard({ show }: { show: StaffShow }): ReactElement {
 
 function ShowGrid(): ReactElement {
   const { data: shows } = useListContext<StaffShow>();
-  if (shows?.length === 0) return <NoResults />;
+  if (shows?.length === 0) {
+    return (
+      <Card>
+        <NoResults />
+      </Card>
+    );
+  }
   return (
     <Box
       sx={{ display: "grid", gap: 2, gridTemplateColumns: "repeat(auto-fill, minmax(240px, 1fr))" }}
@@ -78,6 +84,11 @@ export function ShowList(): ReactElement {
       filters={filters}
       sort={{ field: "createdAt", order: "DESC" }}
       component="div"
+      error={
+        <Card>
+          <ListError />
+        </Card>
+      }
       empty={
         <EmptyState
           icon={TheaterComedyOutlined}
