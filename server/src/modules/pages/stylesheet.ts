@@ -26,7 +26,7 @@ main { flex: 1; }
 header { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 8px; padding: 12px 0; }
 footer { padding: 20px 4px 28px; color: var(--secondary); font-size: 0.875rem; }
 footer nav { display: flex; flex-wrap: wrap; column-gap: 20px; }
-footer a { display: flex; align-items: center; min-height: 44px; text-decoration: none; }
+footer a { display: flex; align-items: center; min-height: 44px; padding-block: 8px; text-decoration: none; }
 .brand { display: flex; align-items: center; gap: 10px; font-size: 1.25rem; font-weight: 800; }
 .brand svg { width: 40px; height: 40px; border-radius: 12px; }
 .languages { display: flex; border: 1px solid var(--border); border-radius: 24px; background: var(--surface); }
