@@ -63,7 +63,7 @@ const ru: typeof en = {
 
 const kk: typeof en = {
   labels: {
-    show: "Спектакль",
+    show: "Қойылым",
     venue: "Өтетін орны",
     time: "Күні",
     newTime: "Жаңа уақыты",
@@ -72,7 +72,7 @@ const kk: typeof en = {
   },
   localTimeNote: "Жергілікті уақыт көрсетілген.",
   rescheduled: {
-    title: (showTitle) => `«${showTitle}» спектаклінің уақыты ауысты`,
+    title: (showTitle) => `«${showTitle}» қойылымының уақыты ауысты`,
     summary: (time) => `Жаңа уақыты: ${time}. Билеттеріңіз жарамды.`,
     introduction:
       "Жоспарыңызды өзгерткеніміз үшін кешірім сұраймыз. Орындарыңыз бен QR-кодтарыңыз сақталады, ештеңе істеудің қажеті жоқ.",
@@ -81,7 +81,7 @@ const kk: typeof en = {
     contactSupport: "Жаңа уақыт қолайсыз болса, қосымшадағы қолдау қызметіне жазыңыз.",
   },
   cancelled: {
-    title: (showTitle) => `«${showTitle}» спектаклі болмайды`,
+    title: (showTitle) => `«${showTitle}» қойылымы болмайды`,
     summary: (time) => `Көрсетілім өтпейді: ${time}.`,
     introduction: "Өкінішке қарай, бұл көрсетілім өтпейді, оның билеттері енді жарамсыз.",
     automaticRefund: (amount) =>
