@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import { getVenueTimeInDays, getVenueTimeInHours } from "@dev/apiServer/fixtures/dates";
 import { createSeatState } from "@dev/apiServer/fixtures/purchases";
 import { createErrorResponse } from "@dev/apiServer/route";
@@ -14,6 +15,19 @@ import {
 function refreshAvailability(app) {
   return act(() => app.queryClient.invalidateQueries());
 }
+
+describe("with large text", () => {
+  const regularWindow = Dimensions.get("window");
+  beforeEach(() => Dimensions.set({ window: { ...regularWindow, fontScale: 2 } }));
+  afterEach(() => act(() => Dimensions.set({ window: regularWindow })));
+
+  it("shows the total without a separator", async () => {
+    const app = await renderSeatMap();
+    await selectSeatsInList(app, 6, [12, 13]);
+
+    expect(screen.getByRole("button", { name: "Continue 16 000 ₸" })).toBeOnTheScreen();
+  });
+});
 
 describe("selection", () => {
   it("shows the count and total of the selected seats", async () => {

@@ -4,10 +4,10 @@ import Screen from "@/components/Screen";
 import Skeleton from "@/components/Skeleton";
 import StickyAction from "@/components/StickyAction";
 import { radii, SCREEN_PADDING, spacing } from "@/constants/layout";
-import { useShowsSteps } from "../useShowsSteps";
+import { useIsProgressVisible } from "../useIsProgressVisible";
 
 export default function SeatMapSkeleton(): ReactElement {
-  const showsSteps = useShowsSteps();
+  const isProgressVisible = useIsProgressVisible();
 
   return (
     <Screen
@@ -20,7 +20,7 @@ export default function SeatMapSkeleton(): ReactElement {
         </StickyAction>
       }
     >
-      {showsSteps && <Skeleton height={44} radius={radii.md} />}
+      {isProgressVisible && <Skeleton height={44} radius={radii.md} />}
       <View style={styles.chips}>
         {[0, 1, 2].map((index) => (
           <Skeleton key={index} width="30%" height={38} radius={radii.pill} />

@@ -20,8 +20,8 @@ import { createHallLayout } from "@/lib/seats/hallLayout";
 import { createSeatOffer } from "@/lib/seats/seatOffer";
 import { useAppSelector } from "@/store/hooks";
 import { useHoldRequest } from "../useHoldRequest";
+import { useIsProgressVisible } from "../useIsProgressVisible";
 import { useSeatSelection } from "../useSeatSelection";
-import { useShowsSteps } from "../useShowsSteps";
 import BestSeatsForm from "./BestSeatsForm";
 import HallMap from "./HallMap";
 import Legend from "./Legend";
@@ -39,7 +39,7 @@ export default function SeatPicker({ performance, hall, seatStates, banner }: Pr
   const { colors } = useTheme();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const showsSteps = useShowsSteps();
+  const isProgressVisible = useIsProgressVisible();
   const [isListShown, setIsListShown] = useState(false);
   const [isFinderOpen, setIsFinderOpen] = useState(false);
   const [priceFilter, setPriceFilter] = useState<number | null>(null);
@@ -97,7 +97,7 @@ export default function SeatPicker({ performance, hall, seatStates, banner }: Pr
       contentStyle={styles.content}
       footer={<SelectionBar selection={selection} offer={offer} holdRequest={holdRequest} />}
     >
-      {showsSteps && <PurchaseProgress currentStep="seats" />}
+      {isProgressVisible && <PurchaseProgress currentStep="seats" />}
       {banner}
       {orderBeingChecked && (
         <Banner

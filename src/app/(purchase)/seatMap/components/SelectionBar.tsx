@@ -7,6 +7,7 @@ import Chip from "@/components/Chip";
 import StickyAction from "@/components/StickyAction";
 import Text from "@/components/Text";
 import { MIN_TOUCH_SIZE, spacing } from "@/constants/layout";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { formatCountdown } from "@/lib/formatDate";
@@ -23,10 +24,12 @@ export default function SelectionBar({ selection, offer, holdRequest }: Props): 
   const { t } = useTranslation("seatMap");
   const isOnline = useIsOnline();
   const isNarrowScreen = useIsNarrowScreen();
+  const { isLargeText } = useFontScale();
   const chipsRef = useRef<ScrollView>(null);
   const { seats, toggleSeat } = selection;
   const { errorMessage, waitSeconds } = holdRequest;
   const totalKzt = seats.reduce((sum, seat) => sum + offer.getPrice(seat), 0);
+  const totalLabel = [t("continue"), formatKzt(totalKzt)].join(isLargeText ? "\n" : " · ");
 
   function scrollToLatestChip(): void {
     if (seats.length > VISIBLE_CHIP_COUNT) chipsRef.current?.scrollToEnd();
@@ -76,7 +79,7 @@ export default function SelectionBar({ selection, offer, holdRequest }: Props): 
         )}
       </View>
       <Button
-        label={seats.length > 0 ? `${t("continue")} · ${formatKzt(totalKzt)}` : t("continue")}
+        label={seats.length > 0 ? totalLabel : t("continue")}
         isDisabled={seats.length === 0 || !isOnline || waitSeconds > 0}
         isBusy={holdRequest.isPending}
         onPress={() => holdRequest.submitSelection(selection)}
