@@ -40,10 +40,14 @@ describeAppVariants(() => {
     const viewer = await signInViewer();
     const performance = await findPerformance(api, { showId: "hamlet" });
     const seatIds = (await findFreeSeatIds(api, performance)).slice(0, 1);
-    await api.post(`/staff/performances/${performance.id}/invitations`, {
-      token: (await signInStaff("admin")).token,
-      body: { seatIds, email: viewer.email },
-    });
+    const { token } = await signInStaff("admin");
+    const order = await api.post<{ id: string }>(
+      `/staff/performances/${performance.id}/invitations`,
+      {
+        token,
+        body: { seatIds, email: viewer.email },
+      },
+    );
     await openApp({ city: "almaty", viewer });
     await page.getByRole("tab", { name: t("screens.Tickets") }).tap();
     await page.getByText(t("tickets:states.invitation")).tap();
@@ -53,6 +57,16 @@ describeAppVariants(() => {
     await page.getByRole("button", { name: t("tickets:replace.action") }).tap();
     await expect(page.getByText(t("tickets:replace.confirmTitle"))).toBeVisible();
     await capture("ticket-replace-confirmation");
+
+    await api.post(`/staff/orders/${order.id}/refund`, { token, body: { reason: "Sent twice" } });
+    await page.reload();
+    await page.getByRole("tab", { name: t("screens.Tickets") }).tap();
+    await expect(page.getByText(t("tickets:states.revoked"))).toBeVisible();
+    await capture("tickets-invitation-withdrawn");
+
+    await page.getByText(t("tickets:states.revoked")).tap();
+    await expect(page.getByText(t("tickets:status.revoked"))).toBeVisible();
+    await capture("ticket-invitation-withdrawn");
   });
 
   test("refund", async ({ page, t, signInViewer, buyTickets, openApp, openScreen, capture }) => {
