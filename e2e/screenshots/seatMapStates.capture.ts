@@ -49,7 +49,7 @@ describeAppVariants(() => {
       .getByRole("button", { name: /^[\d\s]+₸$/ })
       .last()
       .tap();
-    await expect(page.getByText(t("seatMap:list.empty"))).toBeVisible();
+    await expect(page.getByText(t("seatMap:list.empty.title"))).toBeVisible();
     await capture("seat-list-empty");
 
     const submitButton = page.getByRole("button", { name: t("seatMap:best.submit") });

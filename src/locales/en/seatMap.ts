@@ -25,7 +25,10 @@ export default {
     freeCount_one: "{{count}} free seat",
     freeCount_other: "{{count}} free seats",
     hasWheelchairSpaces: "wheelchair spaces",
-    empty: "No free seats here right now. Try another price, or check back in a few minutes.",
+    empty: {
+      title: "No free seats here",
+      message: "Try another price, or check back in a few minutes.",
+    },
   },
   best: {
     open: "Find best seats",
@@ -36,8 +39,9 @@ export default {
     wheelchair: "Wheelchair space",
     wheelchairHint: "With companions' seats beside it",
     submit: "Find seats",
-    split: "There aren't {{seatCount}} seats side by side. These are the closest:",
+    split: "There aren't enough seats side by side. These are the closest:",
     chooseSplit: "Choose these seats",
+    changeSearch: "Change the search",
     none: "Not enough free seats match. Try fewer seats or another price.",
   },
   sale: {

@@ -62,6 +62,20 @@ describe("selection", () => {
     expect(screen.getAllByRole("checkbox")).toHaveLength(12);
   });
 
+  it("says when the list has no free seat", async () => {
+    const app = await renderSeatMap({
+      prepare(state) {
+        state.purchases.seatStates = state.halls[0].seats.map(({ seatId }) =>
+          createSeatState({ seatId }),
+        );
+      },
+    });
+
+    await app.user.press(await screen.findByRole("button", { name: "Show seats as a list" }));
+
+    expect(screen.getByText("No free seats here")).toBeOnTheScreen();
+  });
+
   it("removes and announces only the selected seat that someone takes", async () => {
     const app = await renderSeatMap();
     await selectSeatsInList(app, 6, [12, 13]);
@@ -175,11 +189,19 @@ describe("Find best seats", () => {
 
   it("offers the closest split before selecting it", async () => {
     const app = await findSeats(3, ["stalls-4-3", "stalls-5-3", "stalls-5-4"]);
-    expect(screen.getByText(/There aren't 3 seats side by side/)).toBeOnTheScreen();
+    expect(screen.getByText(/There aren't enough seats side by side/)).toBeOnTheScreen();
 
     await app.user.press(screen.getByRole("button", { name: "Choose these seats" }));
 
     expect(screen.getByText("3 of 6")).toBeOnTheScreen();
+  });
+
+  it("returns from a split to the same search", async () => {
+    const app = await findSeats(3, ["stalls-4-3", "stalls-5-3", "stalls-5-4"]);
+
+    await app.user.press(screen.getByRole("button", { name: "Change the search" }));
+
+    expect(screen.getByRole("tab", { name: "3" })).toBeSelected();
   });
 
   it("says when too few seats are free", async () => {

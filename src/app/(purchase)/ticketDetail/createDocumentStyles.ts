@@ -29,7 +29,8 @@ header { padding-top: 2rem; background: linear-gradient(${colors.gradientStart},
 .facts { font-size: 1.1rem; color: ${colors.onBrand}; }
 .caption, .note { color: ${colors.textSecondary}; }
 .value, .price { font-size: 1.35rem; font-weight: 700; }
-.columns > div { flex: 1; }
+.columns > div, .seat > div { flex: 1; }
+.seat > div:first-child { flex: 0 0 calc(50% - 1rem); }
 .seat { border-top: 0.1rem solid ${colors.border}; border-bottom: 0.15rem dashed ${colors.borderStrong}; }
 .seat .value { font-size: 2.3rem; line-height: 1.2; }
 .scan { padding-top: 1rem; text-align: center; }

@@ -5,18 +5,16 @@ import Banner from "@/components/Banner";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
 import Chip from "@/components/Chip";
-import IconRow from "@/components/IconRow";
 import SegmentedControl from "@/components/SegmentedControl";
 import SwitchRow from "@/components/SwitchRow";
 import Text from "@/components/Text";
 import { spacing } from "@/constants/layout";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { HallSeat } from "@/lib/api/generated/types.gen";
-import { formatKzt } from "@/lib/formatNumber";
 import { findBestSeats, type SeatRequest, type SeatSuggestion } from "@/lib/seats/findBestSeats";
 import type { HallLayout } from "@/lib/seats/hallLayout";
 import { MAX_SEATS_PER_ORDER, type SeatOffer } from "@/lib/seats/seatOffer";
 import PriceChips from "./PriceChips";
+import SplitSuggestion from "./SplitSuggestion";
 
 const COUNT_OPTIONS = Array.from({ length: MAX_SEATS_PER_ORDER }, (_, index) => ({
   value: String(index + 1),
@@ -40,8 +38,6 @@ export default function BestSeatsForm({
   const [request, setRequest] = useState(initialRequest);
   /** Undefined before a search; null when too few seats match. */
   const [suggestion, setSuggestion] = useState<SeatSuggestion | null>();
-  const splitMessage = suggestion ? t("best.split", { seatCount: request.count }) : undefined;
-  useAnnouncement(splitMessage);
 
   function updateRequest(changes: Partial<SeatRequest>): void {
     setRequest({ ...request, ...changes });
@@ -52,6 +48,17 @@ export default function BestSeatsForm({
     const result = findBestSeats(layout, offer, request);
     if (result && !result.isSplit) onChoose(result.seats);
     else setSuggestion(result);
+  }
+
+  if (suggestion) {
+    return (
+      <SplitSuggestion
+        seats={suggestion.seats}
+        offer={offer}
+        onAccept={() => onChoose(suggestion.seats)}
+        onReject={() => setSuggestion(undefined)}
+      />
+    );
   }
 
   return (
@@ -91,19 +98,7 @@ export default function BestSeatsForm({
         </Card>
       )}
       {suggestion === null && <Banner tone="error" message={t("best.none")} />}
-      {splitMessage && <Banner tone="warning" icon="users" message={splitMessage} />}
-      {suggestion?.seats.map((seat) => (
-        <IconRow
-          key={seat.seatId}
-          icon="map-pin"
-          text={`${t("seat", seat)} · ${formatKzt(offer.getPrice(seat))}`}
-        />
-      ))}
-      {suggestion ? (
-        <Button label={t("best.chooseSplit")} onPress={() => onChoose(suggestion.seats)} />
-      ) : (
-        <Button label={t("best.submit")} onPress={searchSeats} />
-      )}
+      <Button label={t("best.submit")} onPress={searchSeats} />
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
+import EmptyState from "@/components/EmptyState";
 import Text from "@/components/Text";
 import { CARD_PADDING, spacing } from "@/constants/layout";
 import type { HallSeat } from "@/lib/api/generated/types.gen";
@@ -54,16 +55,19 @@ export default function SeatList({
     [layout, offer, priceFilter],
   );
 
+  if (items.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={styles.empty}>
+        <EmptyState icon="search" title={t("list.empty.title")} message={t("list.empty.message")} />
+      </ScrollView>
+    );
+  }
+
   return (
     <FlashList
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      ListEmptyComponent={
-        <Text color="textSecondary" align="center" style={styles.empty}>
-          {t("list.empty")}
-        </Text>
-      }
       renderItem={({ item }) =>
         item.type === "section" ? (
           <Text variant="section" role="heading" style={styles.section}>
@@ -87,5 +91,5 @@ export default function SeatList({
 
 const styles = StyleSheet.create({
   section: { paddingHorizontal: CARD_PADDING, paddingTop: spacing.lg, paddingBottom: spacing.sm },
-  empty: { padding: spacing.xxl },
+  empty: { flexGrow: 1 },
 });

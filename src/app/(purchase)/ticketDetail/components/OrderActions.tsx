@@ -77,7 +77,7 @@ export default function OrderActions({ order, canAddToCalendar }: Props): ReactE
       )}
       {needsSupport && (
         <View>
-          <Text variant="caption" color="textSecondary" align="center">
+          <Text variant="caption" color="textSecondary" align="center" style={styles.reason}>
             {t(`refund.${availability}`)}
           </Text>
           <Button variant="link" label={t("refund.writeToSupport")} onPress={contactSupport} />
@@ -96,4 +96,5 @@ export default function OrderActions({ order, canAddToCalendar }: Props): ReactE
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   button: { flexGrow: 1, flexShrink: 1, minWidth: "45%" },
+  reason: { paddingHorizontal: spacing.lg },
 });
