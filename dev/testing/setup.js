@@ -4,6 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import { setUpTests as setUpReanimated } from "react-native-reanimated";
+import { setFontScale } from "./setFontScale";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-keyboard-controller", () =>
@@ -39,6 +40,9 @@ configure({ asyncUtilTimeout: 10_000 });
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// React Native's preset reports a fontScale of 2.
+beforeEach(() => setFontScale(1));
 
 // Otherwise react-query's five-minute cache timers keep Jest from exiting.
 timeoutManager.setTimeoutProvider({

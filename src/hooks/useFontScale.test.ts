@@ -1,9 +1,9 @@
 import { renderHook } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
+import { setFontScale } from "@dev/testing/setFontScale";
 import { useFontScale } from "./useFontScale";
 
 function renderWithSystemScale(fontScale) {
-  Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } });
+  setFontScale(fontScale);
   return renderHook(useFontScale).result.current;
 }
 

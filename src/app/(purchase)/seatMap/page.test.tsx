@@ -1,5 +1,4 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
 import { getVenueTimeInDays, getVenueTimeInHours } from "@dev/apiServer/fixtures/dates";
 import { createSeatState } from "@dev/apiServer/fixtures/purchases";
 import { createErrorResponse } from "@dev/apiServer/route";
@@ -11,23 +10,11 @@ import {
   SEAT_MAP_ROUTE,
   selectSeatsInList,
 } from "@dev/testing/purchaseSteps";
+import { setFontScale } from "@dev/testing/setFontScale";
 
 function refreshAvailability(app) {
   return act(() => app.queryClient.invalidateQueries());
 }
-
-describe("with large text", () => {
-  const regularWindow = Dimensions.get("window");
-  beforeEach(() => Dimensions.set({ window: { ...regularWindow, fontScale: 2 } }));
-  afterEach(() => act(() => Dimensions.set({ window: regularWindow })));
-
-  it("shows the total without a separator", async () => {
-    const app = await renderSeatMap();
-    await selectSeatsInList(app, 6, [12, 13]);
-
-    expect(screen.getByRole("button", { name: "Continue 16 000 ₸" })).toBeOnTheScreen();
-  });
-});
 
 describe("selection", () => {
   it("shows the count and total of the selected seats", async () => {
@@ -36,6 +23,14 @@ describe("selection", () => {
 
     expect(screen.getByText("2 of 6")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Continue · 16 000 ₸" })).toBeEnabled();
+  });
+
+  it("shows the total without a separator at 200% text", async () => {
+    setFontScale(2);
+    const app = await renderSeatMap();
+    await selectSeatsInList(app, 6, [12, 13]);
+
+    expect(screen.getByRole("button", { name: "Continue 16 000 ₸" })).toBeOnTheScreen();
   });
 
   it("refuses a seventh seat with a limit message", async () => {
@@ -64,7 +59,7 @@ describe("selection", () => {
 
   it("says when the list has no free seat", async () => {
     const app = await renderSeatMap({
-      prepare(state) {
+      prepare({ state }) {
         state.purchases.seatStates = state.halls[0].seats.map(({ seatId }) =>
           createSeatState({ seatId }),
         );
