@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import Banner from "@/components/Banner";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useLanguage } from "@/hooks/useLanguage";
 import { formatRecentTime } from "@/lib/formatDate";
@@ -20,6 +21,7 @@ export default function OfflineBanner({ query }: Props): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
   const isOnline = useIsOnline();
+  const { isLargeText } = useFontScale();
 
   const lastUpdated = query?.dataUpdatedAt
     ? joinLastTwoWords(t("lastUpdated", { time: formatRecentTime(query.dataUpdatedAt, language) }))
@@ -30,7 +32,7 @@ export default function OfflineBanner({ query }: Props): ReactElement | null {
       <Banner
         tone="warning"
         icon="wifi-off"
-        message={lastUpdated ? `${t("offline")} · ${lastUpdated}` : t("offline")}
+        message={[t("offline"), lastUpdated].filter(Boolean).join(isLargeText ? "\n" : " · ")}
       />
     );
   }

@@ -6,6 +6,7 @@ import IconRow from "@/components/IconRow";
 import Poster from "@/components/Poster";
 import Text from "@/components/Text";
 import { spacing } from "@/constants/layout";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { Order } from "@/lib/api/generated/types.gen";
 import { capitalize } from "@/lib/capitalize";
@@ -17,12 +18,13 @@ type Props = { order: Order };
 export default function OrderSummary({ order }: Props): ReactElement {
   const { t } = useTranslation(["checkout", "tickets"]);
   const language = useLanguage();
+  const { isLargeText } = useFontScale();
   const { performance, seats } = order;
 
   return (
     <>
       <Card style={styles.performance}>
-        <Poster url={performance.posterThumbnailUrl} size={64} />
+        {!isLargeText && <Poster url={performance.posterThumbnailUrl} size={64} />}
         <View style={styles.details}>
           <Text variant="showTitle">{performance.showTitle}</Text>
           <IconRow

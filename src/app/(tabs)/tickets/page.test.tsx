@@ -3,6 +3,7 @@ import { getVenueTimeInDays } from "@dev/apiServer/fixtures/dates";
 import { createTickets } from "@dev/apiServer/fixtures/tickets";
 import { createErrorResponse } from "@dev/apiServer/route";
 import { renderApp } from "@dev/testing/renderApp";
+import { setFontScale } from "@dev/testing/setFontScale";
 import { recordPaymentStart } from "@/store/purchaseSlice";
 
 function renderTickets(tickets) {
@@ -123,6 +124,16 @@ it("lists stored tickets with their age on an offline start", async () => {
 
   expect(screen.getByText("2 tickets")).toBeOnTheScreen();
   expect(screen.getByText(/You're offline · Last updated/)).toBeOnTheScreen();
+});
+
+it("shows the time of the last update without a separator at 200% text", async () => {
+  setFontScale(2);
+  const app = await renderTickets(createTickets());
+  await screen.findByText("2 tickets");
+
+  await app.restart({ offline: true, route: "Tickets" });
+
+  expect(screen.getByText(/You're offline Last updated/)).toBeOnTheScreen();
 });
 
 it("reports being offline when no tickets were downloaded yet", async () => {

@@ -7,6 +7,7 @@ import Poster from "@/components/Poster";
 import Text from "@/components/Text";
 import TicketStateBadge from "@/components/TicketStateBadge";
 import { CARD_PADDING, spacing } from "@/constants/layout";
+import { useFontScale } from "@/hooks/useFontScale";
 import type { Ticket } from "@/lib/api/generated/types.gen";
 import { isTicketAdmissible, type TicketState } from "@/lib/ticketOrders";
 import Perforation from "./Perforation";
@@ -17,6 +18,7 @@ type Props = { ticket: Ticket; state: TicketState };
 
 export default function TicketCard({ ticket, state }: Props): ReactElement {
   const { t } = useTranslation("tickets");
+  const { isLargeText } = useFontScale();
   const { performance } = ticket;
   const isAdmissible = isTicketAdmissible(ticket);
   const seatFields = [
@@ -29,7 +31,7 @@ export default function TicketCard({ ticket, state }: Props): ReactElement {
     <Card isPadded={false} style={styles.card}>
       <View style={styles.details}>
         <View style={styles.show}>
-          <Poster url={performance.posterThumbnailUrl} size={64} />
+          {!isLargeText && <Poster url={performance.posterThumbnailUrl} size={64} />}
           <View style={styles.titles}>
             <Text variant="showTitle" role="heading" numberOfLines={3}>
               {performance.showTitle}

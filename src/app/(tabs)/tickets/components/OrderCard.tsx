@@ -8,6 +8,7 @@ import Poster from "@/components/Poster";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { spacing } from "@/constants/layout";
+import { useFontScale } from "@/hooks/useFontScale";
 import type { OrderPerformance, OrderSeat } from "@/lib/api/generated/types.gen";
 
 type Props = {
@@ -26,11 +27,14 @@ export default function OrderCard({
   onPress,
 }: Props): ReactElement {
   const { t } = useTranslation("tickets");
+  const { isLargeText } = useFontScale();
   return (
     <Touchable onPress={onPress}>
       <Card>
         <View style={styles.row}>
-          <Poster url={performance.posterThumbnailUrl} size={72} style={isPast && styles.faded} />
+          {!isLargeText && (
+            <Poster url={performance.posterThumbnailUrl} size={72} style={isPast && styles.faded} />
+          )}
           <View style={styles.details}>
             <Text variant="showTitle" numberOfLines={3}>
               {performance.showTitle}
