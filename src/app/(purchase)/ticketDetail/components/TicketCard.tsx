@@ -38,7 +38,7 @@ export default function TicketCard({ ticket, state }: Props): ReactElement {
             </Text>
             <PerformanceTime performance={performance} />
             <Text variant="caption" color="textSecondary">
-              {`${t("venueTime", { city: performance.cityName })} · ${performance.ageRating}`}
+              {`${t("venueTime", { city: performance.cityName })}\u00A0·\u00A0${performance.ageRating}`}
             </Text>
           </View>
         </View>
