@@ -17,5 +17,5 @@ export default {
   resend: "Send a new code",
   codeResent: "We sent a new code",
   changeEmail: "Use another e-mail",
-  rateLimited: "Too many attempts. Try again\u00A0in\u00A0{{time}}.",
+  rateLimited: "Too many attempts. Try\u00A0again\u00A0in\u00A0{{time}}.",
 };
