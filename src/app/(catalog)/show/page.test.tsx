@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { StatusBar } from "expo-status-bar";
+import { Dimensions } from "react-native";
 import { createPerformance } from "@dev/apiServer/fixtures/catalog";
 import { getVenueTimeInDays } from "@dev/apiServer/fixtures/dates";
 import { renderApp } from "@dev/testing/renderApp";
@@ -176,4 +177,12 @@ it("offers a retry when the schedule fails to load", async () => {
   });
 
   expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
+});
+
+it("puts the price on the button's second line with large text", async () => {
+  Dimensions.set({ window: { ...Dimensions.get("window"), fontScale: 2 } });
+
+  await renderShow();
+
+  expect(screen.getByText(/^Choose seats\nfrom/, { normalizer: (text) => text })).toBeOnTheScreen();
 });

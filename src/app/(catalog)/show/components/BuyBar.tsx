@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import Button from "@/components/Button";
 import StickyAction from "@/components/StickyAction";
 import Text from "@/components/Text";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { Performance } from "@/lib/api/generated/types.gen";
@@ -20,6 +21,8 @@ export default function BuyBar({ performance, cityName }: Props): ReactElement {
   const language = useLanguage();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const { isLargeText } = useFontScale();
+  const label = t("chooseSeats", { price: formatKzt(getLowestPrice([performance]) ?? 0) });
   const date = capitalize(formatVenueDate(performance.startsAt, language));
 
   return (
@@ -34,7 +37,8 @@ export default function BuyBar({ performance, cityName }: Props): ReactElement {
         {isOnline ? [date, cityName].filter(Boolean).join(" · ") : t("common:offline")}
       </Text>
       <Button
-        label={t("chooseSeats", { price: formatKzt(getLowestPrice([performance]) ?? 0) })}
+        label={isLargeText ? label.replace(" · ", "\n") : label}
+        accessibilityLabel={label}
         isDisabled={!isOnline}
         onPress={() => navigation.navigate("SeatMap", { performanceId: performance.id })}
       />
