@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { StatusBar } from "expo-status-bar";
-import { Dimensions } from "react-native";
 import { createPerformance } from "@dev/apiServer/fixtures/catalog";
 import { getVenueTimeInDays } from "@dev/apiServer/fixtures/dates";
 import { renderApp } from "@dev/testing/renderApp";
+import { setFontScale } from "@dev/testing/setFontScale";
 
 const findPoster = () => screen.findByRole("button", { name: "Open the poster" });
 const queryBuyButtons = () => screen.queryAllByRole("button", { name: /^(Buy|Choose seats)/ });
@@ -180,7 +180,7 @@ it("offers a retry when the schedule fails to load", async () => {
 });
 
 it("puts the price on the button's second line with large text", async () => {
-  Dimensions.set({ window: { ...Dimensions.get("window"), fontScale: 2 } });
+  setFontScale(2);
 
   await renderShow();
 
