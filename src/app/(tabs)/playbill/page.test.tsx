@@ -17,8 +17,6 @@ async function searchFor(app, text) {
   await app.user.paste(await screen.findByPlaceholderText("Title, cast or venue"), text);
 }
 
-afterEach(() => jest.spyOn(Date, "now").mockRestore());
-
 it("lists only the chosen city's shows, nearest first", async () => {
   await renderApp();
   await findCard("Kyz Zhibek");
@@ -202,9 +200,9 @@ it.each([
   ["This weekend", "Kyz Zhibek"],
   ["April", "The Seagull"],
 ])("the chip %s leaves only %s", async (chip, expectedTitle) => {
-  jest.spyOn(Date, "now").mockReturnValue(Date.parse("2027-03-03T12:00:00+05:00"));
   const app = await renderApp({
     prepare: ({ state }) => {
+      state.clockOffsetMs = Date.parse("2027-03-03T12:00:00+05:00") - Date.now();
       state.performances = [
         createPerformance({ startsAt: "2027-03-06T19:00:00+05:00" }),
         createPerformance({ showId: "the-seagull", startsAt: "2027-04-01T00:30:00+05:00" }),
