@@ -36,7 +36,7 @@ const updateToUsed = defineStatement((db) =>
 );
 
 /** `lockedTicket` decides, because another request may have changed the ticket after `match`. */
-function getResult(
+function getMatchResult(
   match: TicketMatch | undefined,
   lockedTicket: TicketRow | undefined,
   door: PerformanceDetails,
@@ -53,7 +53,7 @@ function decideScan(
   now: Date,
 ): DecidedScan {
   const ticket = lockedTickets.find((lockedTicket) => lockedTicket.id === match?.ticket.id);
-  const result = getResult(match, ticket, door);
+  const result = getMatchResult(match, ticket, door);
   const scannedAt = offlineScannedAt ?? now;
   const usage = result === "accepted" ? ({ status: "used", scannedAt, entrance } as const) : {};
   return {

@@ -33,7 +33,7 @@ export async function lockProfiles(
 
 export async function lockProfile(
   tx: Transaction,
-  userId: string | null,
+  userId: string,
 ): Promise<ProfileRow | undefined> {
   return (await lockProfiles(tx, [userId])).get(userId);
 }
